@@ -1,0 +1,31 @@
+const NIGHT = '#0A0A0F';
+const BRAND = '#F67011';
+
+export default {
+  name: 'Gateboard',
+  slug: 'gateboard',
+  scheme: 'gateboard',
+  version: '1.0.0',
+  icon: './assets/icon.png',
+  userInterfaceStyle: 'automatic',
+  ios: {
+    bundleIdentifier: 'app.gateboard',
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: 'app.gateboard',
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: BRAND,
+    },
+  },
+  web: { bundler: 'metro', output: 'single', favicon: './assets/favicon.png', themeColor: BRAND },
+  plugins: [
+    'expo-router',
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 120, backgroundColor: NIGHT }],
+    '@react-native-community/datetimepicker',
+  ],
+};

@@ -1,0 +1,1 @@
+export { OpenLastProject as default } from '@/features/projects/OpenLastProject';

@@ -1,0 +1,1 @@
+export { OpenCalendar as default } from '@/features/calendar/OpenCalendar';

@@ -1,0 +1,83 @@
+import { FlatList, View } from 'react-native';
+import { Button } from '../Button';
+import { Dialog } from '../Dialog';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+import { Touch } from '../Touch';
+import { SearchField } from './SearchField';
+
+function Option({ option, chosen, multiple, onPress }) {
+  const unchosenIcon = multiple ? 'square-outline' : 'ellipse-outline';
+  const chosenIcon = multiple ? 'checkbox' : 'checkmark-circle';
+  return (
+    <Touch
+      role={multiple ? 'checkbox' : 'radio'}
+      aria-checked={chosen}
+      aria-label={option.detail ? `${option.label}, ${option.detail}` : option.label}
+      onPress={onPress}
+      className="min-h-14 flex-row items-center gap-3 border-b border-line px-4 py-2"
+    >
+      {option.leading}
+      <View className="flex-1">
+        <Text weight={chosen ? 'semibold' : 'regular'} numberOfLines={2}>
+          {option.label}
+        </Text>
+        {Boolean(option.detail) && (
+          <Text size="small" tone="textHint" numberOfLines={1}>
+            {option.detail}
+          </Text>
+        )}
+      </View>
+      <Icon name={chosen ? chosenIcon : unchosenIcon} size={24} tone={chosen ? 'brandText' : 'fieldBorder'} />
+    </Touch>
+  );
+}
+
+/**
+ * A full sheet with search. The caller does the searching; `options` are `{ value, label, detail?, leading? }`.
+ * With `multiple`, `value` is a list and the sheet stays open until Done. `none` labels a choice of null.
+ */
+export function PickerSheet(props) {
+  const {
+    title,
+    options,
+    value,
+    onChange,
+    onClose,
+    multiple,
+    none,
+    search,
+    onSearch,
+    searchLabel,
+    empty,
+    onEndReached,
+  } = props;
+  const isChosen = (option) => (multiple ? value.includes(option.value) : option.value === value);
+
+  function choose(option) {
+    if (multiple) {
+      onChange(isChosen(option) ? value.filter((other) => other !== option.value) : [...value, option.value]);
+    } else {
+      onClose();
+      onChange(option.value);
+    }
+  }
+
+  return (
+    <Dialog tall title={title} onClose={onClose} footer={multiple && <Button main label="Done" onPress={onClose} />}>
+      <SearchField label={searchLabel} value={search} onChange={onSearch} className="mx-4 mb-2 mt-1" />
+      <FlatList
+        data={none && !search && options.length ? [{ value: null, label: none }, ...options] : options}
+        extraData={value}
+        keyExtractor={(option) => String(option.value)}
+        keyboardShouldPersistTaps="handled"
+        initialNumToRender={14}
+        onEndReached={onEndReached}
+        ListEmptyComponent={empty}
+        renderItem={({ item }) => (
+          <Option option={item} chosen={isChosen(item)} multiple={multiple} onPress={() => choose(item)} />
+        )}
+      />
+    </Dialog>
+  );
+}

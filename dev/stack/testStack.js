@@ -1,0 +1,36 @@
+import { fingerprint } from '../shell.js';
+import { closeDatabase, sql } from './database.js';
+import { localStack } from './localStack.js';
+
+export const TEST_PORT = Number(process.env.GATEBOARD_TEST_PORT ?? 54421);
+
+const MARK = 'Gateboard test data, from migrations ';
+
+/** Rebuilds the database after a migration was edited, but only one that the tests themselves marked as theirs. */
+async function matchMigrations(stack) {
+  const wanted = MARK + fingerprint(['supabase/migrations']);
+  const [{ mark, empty }] = await sql(
+    `select obj_description('private'::regnamespace) as mark, not exists (select from auth.users) as empty`,
+  );
+  const ours = mark?.startsWith(MARK);
+  if (mark === wanted || !(ours || empty)) return;
+  if (ours) {
+    await closeDatabase();
+    await stack.reset();
+  }
+  await sql(`comment on schema private is '${wanted}'`);
+}
+
+let started;
+
+/** The stack of the tests, benches and screenshots: on loopback, and apart from the one that `npm start` keeps. */
+export function startTestStack() {
+  started ??= (async () => {
+    const stack = await localStack('test', TEST_PORT);
+    const address = await stack.start({ keepRunning: Boolean(process.env.GATEBOARD_KEEP_STACK) });
+    await matchMigrations(stack);
+    await stack.startServices(address);
+    return { ...address, cli: stack.cli };
+  })();
+  return started;
+}

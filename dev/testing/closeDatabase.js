@@ -1,0 +1,3 @@
+import { closeDatabase } from '../stack/database.js';
+
+afterAll(closeDatabase);

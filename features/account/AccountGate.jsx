@@ -1,0 +1,55 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+import { displayNameSchema } from '#rules/text';
+import { FailureBanner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { Field } from '@/components/form/Field';
+import { TextField } from '@/components/form/TextField';
+import { useSubmit } from '@/components/form/useSubmit';
+import { signOut } from '@/store/session';
+import { useProfile, useSaveProfile } from './queries';
+import { WelcomeFrame } from './WelcomeFrame';
+
+const resolver = zodResolver(z.object({ display_name: displayNameSchema }));
+
+function NameStep() {
+  const form = useForm({ resolver, defaultValues: { display_name: '' } });
+  const { submit, failure, busy } = useSubmit(form, useSaveProfile().mutateAsync);
+  return (
+    <WelcomeFrame title="What is your name?" text="The people on your sites see it on your bookings.">
+      <Field
+        as={TextField}
+        form={form}
+        name="display_name"
+        label="Your name"
+        autoComplete="name"
+        autoCapitalize="words"
+        autoFocus
+        enterKeyHint="done"
+        onSubmitEditing={submit}
+      />
+      <FailureBanner error={failure} />
+      <Button main look="brand" label="Continue" busy={busy} onPress={submit} />
+    </WelcomeFrame>
+  );
+}
+
+/** Holds the app back until the person has an account and a name. */
+export function AccountGate({ children }) {
+  const profile = useProfile();
+  if (profile.data) return profile.data.display_name ? children : <NameStep />;
+  return (
+    <WelcomeFrame title="Signing you in" text="Getting your account ready.">
+      <FailureBanner error={profile.error} />
+      <Button
+        main
+        look="brand"
+        label={profile.error ? 'Try again' : 'One moment'}
+        busy={!profile.error}
+        onPress={() => profile.refetch()}
+      />
+      {profile.error && <Button look="plain" label="Sign out" onPress={signOut} />}
+    </WelcomeFrame>
+  );
+}

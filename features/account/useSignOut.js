@@ -1,0 +1,23 @@
+import { ask } from '@/components/Prompts';
+import { signOut } from '@/store/session';
+import { useUserScope } from '@/store/UserScope';
+import { countOf } from '@/utils/format';
+import { leaveToProjects } from '@/utils/navigation';
+
+/** Signs out and clears this person's cache from the device. Their unsent work stays for their next sign-in. */
+export function useSignOut() {
+  const { outbox, forgetCache } = useUserScope();
+  return async () => {
+    const unsent = outbox.store.getState().items.filter((item) => item.state !== 'sent').length;
+    const warning = {
+      title: `${countOf(unsent, 'change')} not sent yet`,
+      text: 'Unsent work stays on this device, and is sent only when you sign in here again.',
+      confirm: 'Sign out anyway',
+      danger: true,
+    };
+    if (unsent > 0 && !(await ask(warning))) return;
+    leaveToProjects();
+    await signOut();
+    await forgetCache();
+  };
+}

@@ -1,0 +1,10 @@
+/** Kinds that are more than one SQL call: `send(api, item)`, and `release(item)` to free what they hold. */
+const SENDERS = {};
+
+function callSqlFunction(api, { kind, id, projectId, requestId, args }) {
+  return api.rpc(kind, { operation_id: id, project_id: projectId, request_id: requestId, ...args });
+}
+
+export const sendItem = (api, item) => (SENDERS[item.kind]?.send ?? callSqlFunction)(api, item);
+
+export const releaseItem = (item) => SENDERS[item.kind]?.release?.(item);

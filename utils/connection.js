@@ -1,0 +1,36 @@
+import NetInfo from '@react-native-community/netinfo';
+import { create } from 'zustand';
+
+export const CALL_TIMEOUT_MS = 15_000;
+const TRANSFER_TIMEOUT_MS = 180_000;
+
+// NetInfo would otherwise call a Google address. How our own calls fare says more.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+
+export const useConnection = create(() => ({ online: true }));
+export const useIsOnline = () => useConnection((state) => state.online);
+
+function report(online) {
+  if (useConnection.getState().online !== online) useConnection.setState({ online });
+}
+
+NetInfo.addEventListener((network) => report(network.isConnected !== false));
+
+/** Gives the function that stops listening. */
+export const onReconnect = (listener) => useConnection.subscribe(({ online }) => online && listener());
+
+/** A fetch that gives up on a silent server, and notes whether calls get through. */
+export async function watchedFetch(url, options = {}) {
+  const giveUp = new AbortController();
+  options.signal?.addEventListener('abort', () => giveUp.abort());
+  // Left to run after the headers arrive, because the body can stall too.
+  setTimeout(() => giveUp.abort(), String(url).includes('/storage/v1/') ? TRANSFER_TIMEOUT_MS : CALL_TIMEOUT_MS);
+  try {
+    const response = await fetch(url, { ...options, signal: giveUp.signal });
+    report(true);
+    return response;
+  } catch (error) {
+    if (!options.signal?.aborted) report(false);
+    throw error;
+  }
+}

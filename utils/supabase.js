@@ -1,0 +1,18 @@
+import { createClient } from '@supabase/supabase-js';
+import { createApi } from '#api';
+import { SESSION_KEY } from '@/constants/storageKeys';
+import { watchedFetch } from './connection';
+import { secureStorage } from './secureStorage';
+import { missingSettings, settings } from './settings';
+
+function connect() {
+  return createClient(settings.url, settings.key, {
+    auth: { storage: secureStorage, storageKey: SESSION_KEY, detectSessionInUrl: false },
+    global: { fetch: watchedFetch },
+    // Realtime is not used, and its default transport throws where there is no WebSocket.
+    realtime: { transport: class {} },
+  });
+}
+
+/** Null without settings, when the app shows only the screen that names them. */
+export const api = missingSettings.length ? null : createApi(connect());
