@@ -7,7 +7,7 @@ import { fingerprint, inRoot, onExit, run } from './shell.js';
 const APP_SOURCES = [
   ...['app', 'assets', 'components', 'constants', 'features', 'gateways', 'public', 'store', 'utils'],
   ...['supabase/functions/_shared', 'dev/stand-ins', 'global.css', 'package-lock.json', 'app.config.js'],
-  ...['babel.config.cjs', 'metro.config.cjs', 'tailwind.config.cjs'],
+  ...['babel.config.js', 'metro.config.cjs', 'tailwind.config.cjs'],
 ];
 
 /** Keeps Expo from asking the internet for anything, so that it also starts with none. */

@@ -4,19 +4,20 @@ import { daysBetween, toSite, todayAt } from '#rules/time';
 import { shownAmount, unitLabel } from '#rules/units';
 
 /** Intl is slow to set up and to call, and screens ask for the same few values again and again. */
-function formatter(options, instantOf) {
+function formatter(options, instantOf, space = ' ') {
   let intl;
   const known = new Map();
   return (value) => {
     intl ??= new Intl.DateTimeFormat(undefined, { ...options, timeZone: 'UTC' });
-    if (!known.has(value)) known.set(value, intl.format(Date.parse(instantOf(value))).replace(/\s/g, ' '));
+    if (!known.has(value)) known.set(value, intl.format(Date.parse(instantOf(value))).replace(/\s/g, space));
     return known.get(value);
   };
 }
 
 /** Makes a function that formats a 'YYYY-MM-DD' date with these Intl options. */
 export const dateFormatter = (options) => formatter(options, (date) => date);
-const timeFormatter = (options) => formatter(options, (time) => `2000-01-01T${time}:00Z`);
+// A no-break space, so that a line never ends between a time and its AM.
+const timeFormatter = (options) => formatter(options, (time) => `2000-01-01T${time}:00Z`, '\u00a0');
 
 /** 'HH:mm' as "9:30 AM" or "09:30". */
 export const formatTime = timeFormatter({ hour: 'numeric', minute: '2-digit' });
@@ -25,7 +26,7 @@ export const usesTwelveHours = () => !formatTime('13:00').includes((13).toLocale
 const bareHour = timeFormatter({ hour: 'numeric' });
 export const formatHour = (time) => (usesTwelveHours() ? bareHour(time) : formatTime(time));
 
-const DAY_PERIOD = / ?[ap]\.? ?m\.?$/i;
+const DAY_PERIOD = /\s?[ap]\.?\s?m\.?$/i;
 
 /** "9:30", for where the hours beside it already say which half of the day it is. */
 export const formatShortTime = (time) => formatTime(time).replace(DAY_PERIOD, '');

@@ -25,6 +25,7 @@ async function startLocalStack() {
   console.log('Starting a local Supabase…');
   const stack = await localStack('dev', Number(process.env.GATEBOARD_STACK_PORT ?? 54321));
   const address = await stack.start();
+  await stack.migrate();
   await stack.startServices(address, { live: true });
   await loadDemoOnce();
   await printCodesAsSent();

@@ -47,10 +47,11 @@ export async function localStack(name, port) {
 
   async function boot() {
     layOutWorkdir();
+    // Whether to migrate the database or rebuild it is chosen once it can be looked at.
+    rmSync(path.join(workdir, 'supabase/migrations'), { recursive: true });
     // Functions and secrets are read only at start.
     await cli(['stop']);
     const printed = await cli(['start']);
-    if (!isLight) await cli(['migration', 'up', '--include-all']);
     const status = JSON.parse(await cli(['status', '-o', 'json']));
     await waitFor(functionsAnswer, 'the Edge Functions to start', 180_000);
     const address = {
@@ -76,9 +77,10 @@ export async function localStack(name, port) {
     return address;
   }
 
-  async function reset() {
-    layOutWorkdir();
-    await cli(['db', 'reset']);
+  /** Applies the migrations that the database lacks or, `afresh`, empties it and applies them all. */
+  async function migrate({ afresh = false } = {}) {
+    cpSync(inRoot('supabase/migrations'), path.join(workdir, 'supabase/migrations'), { recursive: true });
+    await cli(afresh ? ['db', 'reset'] : ['migration', 'up', ...(isLight ? [] : ['--include-all'])]);
     await waitFor(functionsAnswer, 'the Edge Functions to start', 180_000);
   }
 
@@ -87,5 +89,5 @@ export async function localStack(name, port) {
     for (const service of services) onExit(await service.start({ ...address, live }));
   }
 
-  return { cli, start, reset, startServices };
+  return { cli, start, migrate, startServices };
 }

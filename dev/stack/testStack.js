@@ -6,19 +6,17 @@ export const TEST_PORT = Number(process.env.GATEBOARD_TEST_PORT ?? 54421);
 
 const MARK = 'Gateboard test data, from migrations ';
 
-/** Rebuilds the database after a migration was edited, but only one that the tests themselves marked as theirs. */
+/** Rebuilds the database after a migration was edited, but only one that is empty or that the tests marked as theirs. */
 async function matchMigrations(stack) {
   const wanted = MARK + fingerprint(['supabase/migrations']);
   const [{ mark, empty }] = await sql(
-    `select obj_description('private'::regnamespace) as mark, not exists (select from auth.users) as empty`,
+    `select obj_description(to_regnamespace('private')) as mark, not exists (select from auth.users) as empty`,
   );
-  const ours = mark?.startsWith(MARK);
-  if (mark === wanted || !(ours || empty)) return;
-  if (ours) {
-    await closeDatabase();
-    await stack.reset();
-  }
-  await sql(`comment on schema private is '${wanted}'`);
+  if (mark === wanted) return;
+  const afresh = empty || Boolean(mark?.startsWith(MARK));
+  await closeDatabase();
+  await stack.migrate({ afresh });
+  if (afresh) await sql(`comment on schema private is '${wanted}'`);
 }
 
 let started;

@@ -99,6 +99,9 @@ begin
   execute format('update public.%I set active = false where project_id = $1 and id = $2', p_list)
     using p_project_id, p_item_id;
   get diagnostics retired = row_count;
+  update public.memberships set operator_of = array_remove(operator_of, p_item_id)
+    where p_list = 'equipment' and project_id = p_project_id and p_item_id = any (operator_of);
+  if found then perform private.note_change(p_project_id, 'people'); end if;
   perform private.note_change(p_project_id, p_list, p_item_id);
   return case when retired > 0 then 'retired' else 'deleted' end;
 end $$;

@@ -1,0 +1,50 @@
+// Runs the whole app with its native twins, against the local stack.
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { getMockContext } from 'expo-router/testing-library';
+import { ExpoRoot } from 'expo-router';
+import { Platform } from 'react-native';
+import { SESSION_KEY } from '@/constants/storageKeys';
+import { useSession } from '@/store/session';
+import { secureStorage } from '@/utils/secureStorage';
+
+export { screen };
+
+configure({ asyncUtilTimeout: 30_000 });
+
+// The router's test library installs Reanimated's own mock, which lacks this hook.
+require('react-native-reanimated').useReducedMotion = () => true;
+
+// Real answers and polls arrive when they will, so React is not told to expect each inside act().
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
+/** Starts the app on an empty phone, at a link. Give no person for one who is signed out. */
+export async function openApp(person, path) {
+  await AsyncStorage.clear();
+  if (person) await secureStorage.setItem(SESSION_KEY, JSON.stringify(person.session));
+  else await secureStorage.removeItem(SESSION_KEY);
+  useSession.setState({ user: undefined });
+  // Not renderRouter, whose fake timers would stop the calls to the stack.
+  render(<ExpoRoot context={getMockContext('./app')} location={path} />);
+}
+
+/** The last match, because a dialog comes after the screen under it. */
+const topmost = async (role, name) => (await screen.findAllByRole(role, { name, disabled: false })).at(-1);
+
+export const tap = async (name, role = 'button') => fireEvent.press(await topmost(role, name));
+
+export async function type(label, text) {
+  fireEvent.changeText((await screen.findAllByLabelText(label)).at(-1), text);
+}
+
+/** Opens a date or time row, and answers the platform's picker with 'YYYY-MM-DD' or 'HH:mm'. */
+export async function pickClock(label, value) {
+  const answer = [{ type: 'set' }, new Date(value.includes(':') ? `2000-01-01T${value}Z` : `${value}T12:00Z`)];
+  await tap(new RegExp(`^${label}:`));
+  if (Platform.OS === 'android') return act(() => DateTimePickerAndroid.open.mock.lastCall[0].onChange(...answer));
+  act(() => screen.UNSAFE_getByType('DateTimePicker').props.onChange(...answer));
+  await tap('Done');
+}
