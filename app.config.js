@@ -1,5 +1,9 @@
 const NIGHT = '#0A0A0F';
 const BRAND = '#F67011';
+const CAMERA = {
+  cameraPermission: 'Gateboard takes photos of loads, laydown areas and tickets for a booking.',
+  microphonePermission: false,
+};
 
 export default {
   name: 'Gateboard',
@@ -27,5 +31,8 @@ export default {
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 120, backgroundColor: NIGHT }],
     '@react-native-community/datetimepicker',
+    ['expo-camera', { ...CAMERA, recordAudioAndroid: false, barcodeScannerEnabled: false }],
+    ['expo-image-picker', { ...CAMERA, photosPermission: 'Gateboard adds the photos that you choose to a booking.' }],
+    ['expo-notifications', { icon: './assets/adaptive-icon.png', color: BRAND }],
   ],
 };

@@ -1,3 +1,6 @@
+import { filesIn } from './dev/shell.js';
+
+const nativeMocks = filesIn(['dev/testing/mocks']).map((file) => `<rootDir>/${file}`);
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
 const modulePathIgnorePatterns = ['<rootDir>/.local/', '<rootDir>/dist/'];
 
@@ -8,10 +11,11 @@ const phone = (platform) => ({
   testPathIgnorePatterns: ['/node_modules/', '<rootDir>/__tests__/server/'],
   modulePathIgnorePatterns,
   moduleNameMapper: { '\\.css$': '<rootDir>/dev/testing/noStyles.js', ...moduleNameMapper },
-  setupFilesAfterEnv: ['<rootDir>/dev/testing/seededProperties.js', '<rootDir>/dev/testing/nativeMocks.js'],
+  setupFilesAfterEnv: ['<rootDir>/dev/testing/seededProperties.js', ...nativeMocks],
   transformIgnorePatterns: [
     'node_modules/(?!(jest-)?(react-native|@react-native|expo|@expo|@react-navigation|nativewind|@shopify/flash-list|gifted-charts))',
     'node_modules/react-native-(reanimated|worklets)/plugin/',
+    'node_modules/@react-native/babel-preset/',
   ],
 });
 

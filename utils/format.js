@@ -34,7 +34,7 @@ export const formatShortTime = (time) => formatTime(time).replace(DAY_PERIOD, ''
 /** "10:00 – 11:00 AM". */
 export function formatTimeRange(start, end) {
   const sameHalf = start < end && start < '12:00' === end < '12:00';
-  return `${sameHalf ? formatShortTime(start) : formatTime(start)} – ${formatTime(end)}`;
+  return `${sameHalf ? formatShortTime(start) : formatTime(start)}\u00a0– ${formatTime(end)}`;
 }
 
 const thisYear = dateFormatter({ weekday: 'short', month: 'long', day: 'numeric' });

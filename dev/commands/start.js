@@ -49,7 +49,10 @@ export default async function start(args) {
   const env = local ? settingsFor(await startLocalStack()) : QUIET_EXPO;
   const port = process.env.PORT ?? '8081';
   const url = `http://localhost:${port}`;
-  const expo = run('expo', ['start', '--port', port, ...args], { env: { ...env, BROWSER: 'none' } });
+  // Expo would take the Edge Functions' index.ts files for a TypeScript project.
+  const expo = run('expo', ['start', '--port', port, ...args], {
+    env: { ...env, BROWSER: 'none', EXPO_NO_TYPESCRIPT_SETUP: '1' },
+  });
   const announce = warmUp(url).then(() => {
     console.log(`\nGateboard is ready at ${url}\n`);
     if (local) {

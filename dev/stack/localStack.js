@@ -1,6 +1,7 @@
 import { cpSync, existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { ScriptError, findOnPath, fingerprint, importFolder, inRoot, onExit, run } from '../shell.js';
+import { stackAddress } from './address.js';
 import { waitFor } from './waitFor.js';
 
 const CONFIG_PORT = 54321;
@@ -45,6 +46,13 @@ export async function localStack(name, port) {
       () => false,
     );
 
+  async function untilReady({ url, key }) {
+    await waitFor(functionsAnswer, 'the Edge Functions to start', 180_000);
+    // The data API sets up its roles on its first call, and two first calls at once would collide.
+    const read = () => fetch(`${url}/rest/v1/projects?limit=0`, { headers: { apikey: key } });
+    await waitFor(async () => (await read()).status < 500, 'the data API to start');
+  }
+
   async function boot() {
     layOutWorkdir();
     // Whether to migrate the database or rebuild it is chosen once it can be looked at.
@@ -53,7 +61,6 @@ export async function localStack(name, port) {
     await cli(['stop']);
     const printed = await cli(['start']);
     const status = JSON.parse(await cli(['status', '-o', 'json']));
-    await waitFor(functionsAnswer, 'the Edge Functions to start', 180_000);
     const address = {
       port,
       url: status.API_URL,
@@ -63,6 +70,7 @@ export async function localStack(name, port) {
       mailLog: /mail and codes: (.+)/.exec(printed)?.[1],
       secrets,
     };
+    await untilReady(address);
     writeFileSync(stateFile, JSON.stringify({ source, address }));
     return address;
   }
@@ -81,7 +89,7 @@ export async function localStack(name, port) {
   async function migrate({ afresh = false } = {}) {
     cpSync(inRoot('supabase/migrations'), path.join(workdir, 'supabase/migrations'), { recursive: true });
     await cli(afresh ? ['db', 'reset'] : ['migration', 'up', ...(isLight ? [] : ['--include-all'])]);
-    await waitFor(functionsAnswer, 'the Edge Functions to start', 180_000);
+    await untilReady(stackAddress());
   }
 
   /** Starts the fakes. `live` is for a person at the app: they then run on a timer and print what they do. */

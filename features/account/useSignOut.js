@@ -1,4 +1,5 @@
 import { ask } from '@/components/Prompts';
+import { releasePushToken } from '@/features/notices/pushToken';
 import { signOut } from '@/store/session';
 import { useUserScope } from '@/store/UserScope';
 import { countOf } from '@/utils/format';
@@ -17,6 +18,7 @@ export function useSignOut() {
     };
     if (unsent > 0 && !(await ask(warning))) return;
     leaveToProjects();
+    await releasePushToken();
     await signOut();
     await forgetCache();
   };

@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import { Animated, Platform, ScrollView, View } from 'react-native';
+import { Animated, Platform, ScrollView, View, useWindowDimensions } from 'react-native';
 import { conflictsOf } from '#rules/conflicts';
 import { DAY_MINUTES, timeOf, toSite } from '#rules/time';
 import { Text } from '@/components/Text';
@@ -61,15 +61,14 @@ function NowLine({ date }) {
 export function DayGrid({ date, requests, topMinutes, onOpen }) {
   const project = useProject();
   const lanes = lanesFor(useSite(), requests);
-  const [width, setWidth] = useState(0);
+  const [width, setWidth] = useState(useWindowDimensions().width);
   const [sideways] = useState(() => new Animated.Value(0));
   const hours = useRef(null);
   const laneWidth = Math.max(NARROWEST_LANE, (width - GUTTER) / lanes.length);
-  const measured = width > 0;
 
   useEffect(() => {
-    if (measured) hours.current.scrollTo({ y: yOf(topMinutes) - 12, animated: false });
-  }, [measured, topMinutes]);
+    hours.current.scrollTo({ y: yOf(topMinutes) - 12, animated: false });
+  }, [topMinutes]);
 
   return (
     <View
@@ -128,10 +127,9 @@ export function DayGrid({ date, requests, topMinutes, onOpen }) {
             useNativeDriver: Platform.OS !== 'web',
           })}
         >
-          {measured &&
-            lanes.map((lane) => (
-              <Lane key={lane.id} lane={lane} width={laneWidth} date={date} requests={requests} onOpen={onOpen} />
-            ))}
+          {lanes.map((lane) => (
+            <Lane key={lane.id} lane={lane} width={laneWidth} date={date} requests={requests} onOpen={onOpen} />
+          ))}
         </Animated.ScrollView>
         <NowLine date={date} />
       </ScrollView>

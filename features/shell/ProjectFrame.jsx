@@ -2,11 +2,17 @@ import { View } from 'react-native';
 import { ScreenStack } from '@/components/shell/ScreenStack';
 import { BesideSidebar, SectionNotices } from '@/components/shell/SectionScreen';
 import { useLayout } from '@/components/useLayout';
+import { PlanBanner } from '@/features/billing/PlanBanner';
 import { SyncStrip } from '@/features/sync/SyncStrip';
 import { Sidebar } from './Sidebar';
 import { TopBar } from './TopBar';
 
-const NOTICES = <SyncStrip />;
+const NOTICES = (
+  <>
+    <PlanBanner />
+    <SyncStrip />
+  </>
+);
 
 /** A project's screens, inside the sidebar and the top bar where there is room for them. */
 export function ProjectFrame() {

@@ -4,6 +4,7 @@ import { ScreenStack } from '@/components/shell/ScreenStack';
 import { AccountGate } from '@/features/account/AccountGate';
 import { MissingSettingsScreen } from '@/features/account/MissingSettingsScreen';
 import { SignInScreen } from '@/features/account/SignInScreen';
+import { PushHandling } from '@/features/notices/PushHandling';
 import { useSession, watchSession } from '@/store/session';
 import { UserScope } from '@/store/UserScope';
 import { missingSettings } from '@/utils/settings';
@@ -19,6 +20,7 @@ function SignInGuard() {
     <UserScope key={user.id} user={user}>
       <AccountGate>
         <ScreenStack />
+        <PushHandling />
       </AccountGate>
     </UserScope>
   );

@@ -1,6 +1,14 @@
+import { useApprovalsCount, useAttentionCount } from '@/features/approvals/useApprovalsCount';
+import { useUnreadNotices } from '@/features/notices/useUnreadNotices';
+import { useAskingCount } from '@/features/team/useAskingCount';
 import { useProject } from '@/store/project';
 import { useUser } from '@/store/UserScope';
 import { projectPath } from '@/utils/navigation';
+
+const MAIN = ['tab', 'sidebar'];
+const TOOL = ['tile', 'sidebar'];
+
+const isMember = (project) => project.role === 'member';
 
 /**
  * Every place that the shell leads to, in the order shown.
@@ -8,16 +16,43 @@ import { projectPath } from '@/utils/navigation';
  * `screen` is inside the open project and `path` outside it. `useCount` gives the number on its badge.
  */
 const DESTINATIONS = [
-  { label: 'Calendar', icon: 'calendar', screen: 'calendar', places: ['tab', 'sidebar'] },
-  { label: 'More', icon: 'grid', screen: 'more', places: ['tab'] },
+  { label: 'Calendar', icon: 'calendar', screen: 'calendar', places: MAIN },
   {
-    label: 'Invite people',
-    icon: 'person-add',
-    screen: 'invite',
-    places: ['tile', 'sidebar', 'setup'],
+    label: 'Approvals',
+    icon: 'checkmark-circle',
+    screen: 'approvals',
+    places: MAIN,
     adminsOnly: true,
+    useCount: useApprovalsCount,
   },
-  { label: 'Site setup', icon: 'construct', screen: 'site-setup', places: ['tile', 'sidebar'], adminsOnly: true },
+  {
+    label: 'My requests',
+    icon: 'checkmark-circle',
+    screen: 'approvals',
+    places: MAIN,
+    shownTo: isMember,
+    useCount: useAttentionCount,
+  },
+  { label: 'Inbox', icon: 'notifications', screen: 'inbox', places: MAIN, useCount: useUnreadNotices },
+  { label: 'More', icon: 'grid', screen: 'more', places: ['tab'] },
+  { label: 'Team', icon: 'people', screen: 'team', places: [...TOOL, 'setup'], useCount: useAskingCount },
+  { label: 'Invite people', icon: 'person-add', screen: 'invite', places: ['setup'], adminsOnly: true },
+  { label: 'Wall board', icon: 'tv', screen: 'wall', places: TOOL },
+  { label: 'Closures', icon: 'remove-circle', screen: 'closures', places: TOOL },
+  { label: 'Reports', icon: 'bar-chart', screen: 'reports', places: TOOL, adminsOnly: true },
+  { label: 'Crane report', icon: 'stopwatch', screen: 'crane-report', places: TOOL, adminsOnly: true },
+  { label: 'Site setup', icon: 'construct', screen: 'site-setup', places: TOOL, adminsOnly: true },
+  { label: 'Import', icon: 'cloud-upload', screen: 'import', places: [...TOOL, 'setup'], adminsOnly: true },
+  { label: 'Export', icon: 'download', screen: 'export', places: [...TOOL, 'setup'], adminsOnly: true },
+  {
+    label: 'Billing',
+    icon: 'card',
+    path: '/billing',
+    places: ['tile', 'foot'],
+    shownTo: (project, user) => project.owner_id === user.id,
+  },
+  { label: 'Notifications', icon: 'options', screen: 'notifications', places: ['row', 'foot'] },
+  { label: 'Sync', icon: 'sync', screen: 'sync', places: ['row', 'foot'] },
   { label: 'Projects', icon: 'business', path: '/projects', places: ['row', 'foot'] },
   { label: 'Profile', icon: 'person', path: '/profile', places: ['row'] },
 ];

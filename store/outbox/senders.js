@@ -1,5 +1,8 @@
+import { PHOTO_SENDERS } from './photoSenders';
+import { PREFERENCE_SENDERS } from './preferenceSenders';
+
 /** Kinds that are more than one SQL call: `send(api, item)`, and `release(item)` to free what they hold. */
-const SENDERS = {};
+const SENDERS = { ...PHOTO_SENDERS, ...PREFERENCE_SENDERS };
 
 function callSqlFunction(api, { kind, id, projectId, requestId, args }) {
   return api.rpc(kind, { operation_id: id, project_id: projectId, request_id: requestId, ...args });

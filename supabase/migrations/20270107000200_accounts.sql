@@ -6,7 +6,8 @@ create table public.profiles (
   email text,
   display_name text check (display_name = private.trimmed(display_name) and char_length(display_name) between 1 and 80),
   phone text check (char_length(phone) between 1 and 40),
-  created_at timestamptz not null default now()
+  created_at timestamptz not null default now(),
+  deleted_at timestamptz
 );
 
 create table public.accounts (

@@ -5,6 +5,7 @@ import { SyncNotice } from '@/features/sync/SyncNotice';
 import { ConflictNotice } from '../ConflictNotice';
 import { useConflicts } from '../useConflicts';
 import { RequestSummary } from './RequestSummary';
+import { RequestTools } from './RequestTools';
 
 /** The top of a request's detail: what it says, what is in its way and what can be done. */
 export function RequestCard({ request }) {
@@ -19,6 +20,7 @@ export function RequestCard({ request }) {
       {isOpen && <ConflictNotice request={request} conflicts={conflicts} />}
       <SyncNotice request={request} />
       <RequestActions request={request} />
+      <RequestTools request={request} />
     </Card>
   );
 }

@@ -1,4 +1,10 @@
-import { REQUEST_FIELD_LABELS, STATUS_LABELS } from './labels';
+import { REQUEST_FIELD_LABELS, STATUS_LABELS } from '../labels';
+import { APPROVALS_REFUSALS } from './approvals';
+import { BILLING_REFUSALS } from './billing';
+import { COMMENTS_REFUSALS } from './comments';
+import { SCHEDULING_REFUSALS } from './scheduling';
+import { TEAM_REFUSALS } from './team';
+import { TRANSFER_REFUSALS } from './transfer';
 
 const FIELD_PROBLEMS = {
   required: (field) => `The ${field} is missing.`,
@@ -36,6 +42,12 @@ const SENTENCES = {
   wrong_status: ({ status }) => `This booking is ${STATUS_LABELS[status].toLowerCase()} now, so that cannot be done.`,
   stale: 'This booking was changed meanwhile. Look at it again first.',
   conflicts: 'This booking conflicts with another.',
+  ...APPROVALS_REFUSALS,
+  ...BILLING_REFUSALS,
+  ...COMMENTS_REFUSALS,
+  ...SCHEDULING_REFUSALS,
+  ...TEAM_REFUSALS,
+  ...TRANSFER_REFUSALS,
 };
 
 export function sentenceFor(failure) {

@@ -11,7 +11,7 @@ jest.mock('react-native-worklets', () => require('react-native-worklets/lib/modu
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 
 jest.mock('expo-secure-store', () => {
-  const keychain = require('./memoryStorage').memoryStorage({ valueBytes: 2048 });
+  const keychain = require('../memoryStorage').memoryStorage({ valueBytes: 2048 });
   return { getItemAsync: keychain.getItem, setItemAsync: keychain.setItem, deleteItemAsync: keychain.removeItem };
 });
 
@@ -21,4 +21,4 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   DateTimePickerAndroid: { open: jest.fn() },
 }));
 
-jest.mock('@/utils/settings', () => ({ settings: require('../stack/address').stackAddress(), missingSettings: [] }));
+jest.mock('@/utils/settings', () => ({ settings: require('../../stack/address').stackAddress(), missingSettings: [] }));

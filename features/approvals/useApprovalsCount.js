@@ -1,0 +1,3 @@
+// SEAM
+export const useApprovalsCount = () => 0;
+export const useAttentionCount = () => 0;

@@ -1,0 +1,4 @@
+// SEAM
+import { serve } from '../_shared/serve.js';
+
+serve(() => null);
