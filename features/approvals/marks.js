@@ -1,3 +1,24 @@
-// SEAM
+import { DAY, MINUTE, msOf } from '#rules/time';
+
+const LATE_AFTER_MS = 15 * MINUTE;
+
+export const hasArrived = (request) => request.status === 'approved' && Boolean(request.actual_start);
+
+export const isLate = (request, now) =>
+  request.status === 'approved' && !request.actual_start && now >= msOf(request.starts_at) + LATE_AFTER_MS;
+
+/** Its time is over, and nobody completed or voided it. */
+export const isUnclosed = (request, now) => request.status === 'approved' && now > msOf(request.ends_at);
+
+/** It starts within 24 hours, or should have already. */
+export const isUrgent = (request, now) => msOf(request.starts_at) < now + DAY;
+
+const ARRIVED = { label: 'Arrived', icon: 'location', tone: 'success', fill: 'successTint' };
+const LATE = { label: 'Late', icon: 'alarm', tone: 'danger', fill: 'dangerTint' };
+const CANCEL_ASKED = { label: 'Asked to cancel', icon: 'hand-left', tone: 'danger', fill: 'dangerTint' };
+
 /** What stands out about a request beside its status, such as that it is late: `{ label, icon, tone, fill }` for a Badge. */
-export const marksOf = (/* request, now */) => [];
+export const marksOf = (request, now) =>
+  [request.cancel_asked_at && CANCEL_ASKED, hasArrived(request) && ARRIVED, isLate(request, now) && LATE].filter(
+    Boolean,
+  );

@@ -1,3 +1,6 @@
-// SEAM
-export const useApprovalsCount = () => 0;
-export const useAttentionCount = () => 0;
+import { useMyRequests } from './mine/useMyRequests';
+import { useApprovalCounts } from './queries';
+
+export const useApprovalsCount = () => useApprovalCounts()?.waiting ?? 0;
+
+export const useAttentionCount = () => useMyRequests().groups.attention.length;

@@ -1,5 +1,5 @@
 // The writes to a request that can wait in the outbox.
-import { changedFields, statusAfterEdit } from '#rules/request';
+import { changedFields, clearsArrival, statusAfterEdit } from '#rules/request';
 
 export const numberOf = (request) => (request.number ? `#${request.number}` : '');
 
@@ -45,14 +45,36 @@ export function edit(request, wanted) {
   return {
     ...writeTo(request, 'edit_request', 'Edit'),
     args: { fields, seen: request.updated_at, follows: request.unsent ?? [] },
-    patch: { ...fields, ...(status !== request.status && { status, reject_reason: null }) },
+    patch: {
+      ...fields,
+      ...(status !== request.status && { status, reject_reason: null }),
+      ...(clearsArrival(request, fields) && { actual_start: null }),
+    },
   };
 }
+
+export function arrival(request, at) {
+  return { ...writeTo(request, 'arrive_request', 'Arrived'), args: { at }, patch: { actual_start: at } };
+}
+
+const NOT_ASKED = { cancel_asked_at: null, cancel_reason: null };
 
 export function completion(request, actuals) {
   return {
     ...writeTo(request, 'complete_request', 'Completed'),
     args: actuals,
-    patch: { ...actuals, status: 'completed' },
+    patch: { ...actuals, ...NOT_ASKED, status: 'completed' },
   };
+}
+
+export function cancelAsk(request, reason, at) {
+  return {
+    ...writeTo(request, 'ask_to_cancel', 'Ask to cancel'),
+    args: { reason },
+    patch: { cancel_asked_at: at, cancel_reason: reason },
+  };
+}
+
+export function cancelDrop(request) {
+  return { ...writeTo(request, 'drop_cancel', 'Keep'), args: {}, patch: NOT_ASKED };
 }

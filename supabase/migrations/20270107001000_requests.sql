@@ -22,8 +22,11 @@ create table public.requests (
   prev_status text,
   reject_reason text,
   assignee_id uuid,
+  -- Set before the request is completed, it is the arrival stamp.
   actual_start timestamptz,
   actual_end timestamptz,
+  cancel_asked_at timestamptz,
+  cancel_reason text,
   created_by uuid not null,
   created_at timestamptz not null default now(),
   -- The request's version. Devices pass it back as the string that they were given.
@@ -65,3 +68,5 @@ create policy "Members read requests" on public.requests
 create policy "Members read the history" on public.events
   for select to authenticated using (project_id = any ((select private.my_projects())::uuid[]));
 grant select on public.requests, public.events to authenticated;
+-- Not even the secret key rewrites history.
+revoke update, delete, truncate on public.events from service_role;

@@ -4,15 +4,27 @@ create function private.request_fields() returns text[] language sql immutable a
   select '{type,title,starts_at,ends_at,gate_id,equipment_ids,feature_id,escort_id,company,notes,load_description,load_kg,mix_design,volume_m3}'::text[]
 $$;
 
+create function private.check_instant(p_instant timestamptz, p_field text)
+returns void language plpgsql set search_path = '' as $$
+begin
+  if p_instant is null then perform private.refuse_field(p_field, 'required'); end if;
+  if p_instant < '2000-01-01Z' or p_instant >= '2100-01-01Z' then perform private.refuse_field(p_field, 'out_of_range'); end if;
+end $$;
+
 create function private.check_span(p_start timestamptz, p_end timestamptz, p_start_field text, p_end_field text, p_longest interval)
 returns void language plpgsql set search_path = '' as $$
 begin
-  if p_start is null then perform private.refuse_field(p_start_field, 'required'); end if;
+  perform private.check_instant(p_start, p_start_field);
   if p_end is null then perform private.refuse_field(p_end_field, 'required'); end if;
-  if p_start < '2000-01-01Z' or p_start >= '2100-01-01Z' then perform private.refuse_field(p_start_field, 'out_of_range'); end if;
   if p_end <= p_start then perform private.refuse_field(p_end_field, 'not_after_start'); end if;
   if p_end > p_start + p_longest then perform private.refuse_field(p_end_field, 'span_too_long'); end if;
 end $$;
+
+-- Longer than a plan may be, because a 12-hour pour can run over.
+create function private.check_actuals(p_start timestamptz, p_end timestamptz)
+returns void language sql set search_path = '' as $$
+  select private.check_span(p_start, p_end, 'actual_start', 'actual_end', '24 hours')
+$$;
 
 create function private.clean_amount(p_amount double precision, p_field text, p_most double precision)
 returns double precision language plpgsql set search_path = '' as $$
@@ -55,22 +67,35 @@ end $$;
 
 create function private.role_allows(p_action text, p_request public.requests, p_caller public.memberships)
 returns boolean language sql immutable set search_path = '' as $$
-  select p_caller.role = 'admin' or coalesce(case p_action
-    when 'edit' then p_caller.user_id = p_request.created_by
-    when 'complete' then p_caller.user_id in (p_request.assignee_id, p_request.escort_id)
-  end, false)
+  -- An admin has nobody to ask, and voids.
+  select case when p_caller.role = 'admin' then p_action <> 'ask_cancel' else coalesce(case
+    when p_action in ('edit', 'ask_cancel', 'drop_cancel') then p_caller.user_id = p_request.created_by
+    when p_action = 'complete' then p_caller.user_id in (p_request.assignee_id, p_request.escort_id)
+    when p_action = 'arrive' then p_caller.user_id in (p_request.assignee_id, p_request.escort_id)
+      or p_caller.operator_of && p_request.equipment_ids
+  end, false) end
 $$;
 
 create function private.status_allows(p_action text, p_request public.requests)
 returns boolean language sql immutable set search_path = '' as $$
-  select case p_action
-    when 'edit' then p_request.status in ('pending', 'approved', 'rejected')
-    when 'approve' then p_request.status = 'pending'
-    when 'reject' then p_request.status = 'pending'
-    when 'assign' then p_request.status in ('pending', 'approved', 'rejected')
-    when 'void' then p_request.status in ('pending', 'approved')
-    when 'restore' then p_request.status = 'void'
-    when 'complete' then p_request.status = 'approved'
+  select case
+    when p_action in ('edit', 'assign') then p_request.status in ('pending', 'approved', 'rejected')
+    when p_action in ('approve', 'reject') then p_request.status = 'pending'
+    when p_action in ('void', 'ask_cancel', 'drop_cancel') then p_request.status in ('pending', 'approved')
+    when p_action = 'restore' then p_request.status = 'void'
+    when p_action in ('arrive', 'complete') then p_request.status = 'approved'
+    when p_action = 'correct' then p_request.status in ('approved', 'completed')
     else false
+  end
+$$;
+
+-- The key of the refusal, where the status allows an action but one of the request's marks does not.
+create function private.mark_against(p_action text, p_request public.requests)
+returns text language sql immutable set search_path = '' as $$
+  select case
+    when p_action = 'arrive' and p_request.actual_start is not null then 'already_arrived'
+    when p_action = 'correct' and p_request.status = 'approved' and p_request.actual_start is null then 'not_arrived'
+    when p_action = 'ask_cancel' and p_request.cancel_asked_at is not null then 'cancel_already_asked'
+    when p_action = 'drop_cancel' and p_request.cancel_asked_at is null then 'cancel_not_asked'
   end
 $$;

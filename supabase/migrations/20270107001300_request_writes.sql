@@ -1,4 +1,4 @@
--- The steps that every write to a request shares, and the writes that can wait in a device's outbox.
+-- The steps that every write to a request shares, and booking and editing, which can wait in a device's outbox.
 
 -- Takes the project's lock and gives the request, if the caller may do this to it now.
 create function private.open_request(p_request_id uuid, p_action text)
@@ -14,6 +14,7 @@ begin
   if not private.status_allows(p_action, request) then
     perform private.refuse(409, 'wrong_status', jsonb_build_object('action', p_action, 'status', request.status));
   end if;
+  perform private.refuse(409, key) from private.mark_against(p_action, request) key where key is not null;
   return request;
 end $$;
 
@@ -35,16 +36,28 @@ returns public.requests language sql stable set search_path = '' as $$
   select * from public.requests where id = p_request_id
 $$;
 
+-- { from, to } for each column that differs.
+create function private.changes_between(p_before public.requests, p_after public.requests)
+returns jsonb language sql stable set search_path = '' as $$
+  select coalesce(jsonb_object_agg(key, jsonb_build_object('from', was -> key, 'to', value)), '{}')
+  from to_jsonb(p_before) was, jsonb_each(to_jsonb(p_after)) where value is distinct from was -> key
+$$;
+
 -- Stores a changed request under a new version, with its one event row.
 create function private.commit_request(
   p_before public.requests, p_after public.requests, p_kind text, p_note text default null,
   p_details jsonb default '{}', p_operation_id uuid default null, p_batch_id uuid default null
 ) returns public.requests language plpgsql set search_path = '' as $$
 begin
+  -- An ask to cancel is answered by whatever closes the request.
+  if p_after.status not in ('pending', 'approved') then
+    p_after.cancel_asked_at := null;
+    p_after.cancel_reason := null;
+  end if;
   p_after.updated_at := greatest(clock_timestamp(), p_before.updated_at + interval '1 microsecond');
   execute format('update public.requests set %s where id = ($1).id', (
     select string_agg(format('%1$I = ($1).%1$I', key), ', ')
-    from jsonb_each(to_jsonb(p_after)) where value is distinct from to_jsonb(p_before) -> key
+    from jsonb_object_keys(private.changes_between(p_before, p_after)) key
   )) using p_after;
 
   insert into public.events (project_id, request_id, kind, actor_id, from_status, to_status, note, details, version, operation_id, batch_id)
@@ -101,6 +114,7 @@ declare
   before public.requests;
   after public.requests;
   changes jsonb;
+  details jsonb;
 begin
   if private.is_replay(p_project_id, p_request_id, p_operation_id) then return private.request_by_id(p_request_id); end if;
   before := private.open_request(p_request_id, 'edit');
@@ -113,37 +127,24 @@ begin
   end if;
 
   after := private.with_fields(before, p_fields);
-  select coalesce(jsonb_object_agg(key, jsonb_build_object('from', to_jsonb(before) -> key, 'to', value)), '{}') into changes
-    from jsonb_each(to_jsonb(after)) where value is distinct from to_jsonb(before) -> key;
+  changes := private.changes_between(before, after);
   if changes = '{}' and before.status <> 'rejected' then return before; end if;
 
   if before.status = 'rejected' or changes ?| '{starts_at,ends_at,gate_id,equipment_ids}' then
     after.status := 'pending';
     after.reject_reason := null;
   end if;
+  details := jsonb_build_object('changes', changes);
+  -- Moved this far from its arrival, it is another visit.
+  if changes ? 'starts_at'
+    and after.starts_at not between before.actual_start - interval '4 hours' and before.actual_start + interval '4 hours' then
+    after.actual_start := null;
+    details := details || '{"arrival_cleared": true}';
+  end if;
   return private.commit_request(
     before, after, case before.status when 'rejected' then 'resubmitted' else 'edited' end,
-    p_details => jsonb_build_object('changes', changes), p_operation_id => p_operation_id);
+    p_details => details, p_operation_id => p_operation_id);
 end $$;
 
-create function public.complete_request(
-  p_operation_id uuid, p_project_id uuid, p_request_id uuid, p_actual_start timestamptz, p_actual_end timestamptz
-) returns public.requests language plpgsql security definer set search_path = '' as $$
-declare
-  before public.requests;
-  after public.requests;
-begin
-  if private.is_replay(p_project_id, p_request_id, p_operation_id) then return private.request_by_id(p_request_id); end if;
-  before := private.open_request(p_request_id, 'complete');
-  -- Longer than a plan may be, because a 12-hour pour can run over.
-  perform private.check_span(p_actual_start, p_actual_end, 'actual_start', 'actual_end', '24 hours');
-  after := before;
-  after.status := 'completed';
-  after.actual_start := p_actual_start;
-  after.actual_end := p_actual_end;
-  return private.commit_request(before, after, 'completed', p_operation_id => p_operation_id,
-    p_details => jsonb_build_object('actual_start', p_actual_start, 'actual_end', p_actual_end));
-end $$;
-
-revoke execute on function public.create_request, public.edit_request, public.complete_request from public;
-grant execute on function public.create_request, public.edit_request, public.complete_request to authenticated;
+revoke execute on function public.create_request, public.edit_request from public;
+grant execute on function public.create_request, public.edit_request to authenticated;

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { spanProblem } from './span.js';
 import { companySchema, optionalText, requiredText } from './text.js';
-import { msOf } from './time.js';
+import { HOUR, msOf } from './time.js';
 
 /**
  * @typedef {object} Request
@@ -26,8 +26,10 @@ import { msOf } from './time.js';
  * @property {?string} prev_status
  * @property {?string} reject_reason
  * @property {?string} assignee_id
- * @property {?string} actual_start
+ * @property {?string} actual_start Before the request is completed, the arrival stamp.
  * @property {?string} actual_end
+ * @property {?string} cancel_asked_at
+ * @property {?string} cancel_reason
  * @property {string} created_by
  * @property {?string} updated_at The version. It stays a string, because a Date drops its microseconds.
  */
@@ -100,4 +102,16 @@ export function statusAfterEdit(request, wanted) {
   const changes = changedFields(request, wanted);
   const movesApproved = request.status === 'approved' && SLOT_FIELDS.some((field) => field in changes);
   return movesApproved || request.status === 'rejected' ? 'pending' : request.status;
+}
+
+const SAME_VISIT_MS = 4 * HOUR;
+
+/** Whether these changes move a request so far from its arrival stamp that it is another visit. */
+export const clearsArrival = (request, changes) =>
+  Math.abs(msOf(changes.starts_at) - msOf(request.actual_start)) > SAME_VISIT_MS;
+
+/** The earlier value of each field that has changed since. `earlier` may hold only some of the fields. */
+export function formerValues(earlier, request) {
+  const known = REQUEST_FIELDS.filter((field) => field in earlier).map((field) => [field, earlier[field]]);
+  return changedFields(request, Object.fromEntries(known));
 }

@@ -1,0 +1,27 @@
+import { usePerson } from '@/features/requests/useAllowedActions';
+import { useProject } from '@/store/project';
+import { useRemembered } from '@/store/useRemembered';
+import { useNow } from '@/utils/useNow';
+import { useMyOpenRequests, useWithQueued } from '../queries';
+import { groupOf } from './groups';
+
+const NONE = [];
+
+/** The signed-in person's open requests by group, and the way to set a rejection aside on this device. */
+export function useMyRequests() {
+  const person = usePerson();
+  const now = useNow();
+  const query = useMyOpenRequests();
+  const requests = useWithQueued(query.data);
+  const [setAside, keepAside] = useRemembered(`rejections-set-aside:${useProject().id}`, NONE);
+
+  const groupFor = (request) => groupOf(request, person, now, setAside);
+  const groups = { attention: [], waiting: [], coming: [], past: [] };
+  for (const request of requests) groups[groupFor(request)].push(request);
+
+  function dismiss(rejected) {
+    const stillListed = setAside.filter((version) => requests.some((request) => request.updated_at === version));
+    keepAside([...stillListed, rejected.updated_at]);
+  }
+  return { query, groups, groupFor, dismiss, now };
+}
