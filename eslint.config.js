@@ -81,6 +81,7 @@ export default [
     },
   },
   { files: ['**/*.web.{js,jsx}'], languageOptions: { globals: globals.browser } },
+  { files: ['public/*.js'], languageOptions: { globals: globals.serviceworker } },
   { files: ['supabase/functions/**/*.js'], languageOptions: { globals: { Deno: 'readonly' } } },
   {
     files: ['{dev,bench,__tests__}/**/*.{js,jsx}', '**/*.cjs', ...TESTS],

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { sentenceFor } from '@/constants/refusals';
+import { useIsOnline } from '@/utils/connection';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 
@@ -18,9 +19,10 @@ export function Skeleton({ rows = 4 }) {
 
 /** Calls its child with a query's data. Until there is some, it shows a skeleton, or the cause and Retry. */
 export function Loaded({ query, skeleton = <Skeleton />, children }) {
+  const online = useIsOnline();
   if (query.data !== undefined) return children(query.data);
   // A query with no data forgets its error each time that it tries again.
-  if (!query.error && !query.errorUpdateCount) return skeleton;
+  if (online && !query.error && !query.errorUpdateCount) return skeleton;
 
   const cutOff = !query.error || query.error.key === 'unreachable';
   return (

@@ -1,17 +1,20 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { focusManager, useIsRestoring } from '@tanstack/react-query';
-import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { QueryClientProvider, focusManager } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { createContext, useContext, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
+import { outboxPrefix } from '@/constants/storageKeys';
 import { onReconnect } from '@/utils/connection';
+import { onChangeInOtherTab } from '@/utils/otherTabs';
 import { api } from '@/utils/supabase';
 import { createChangeFeed } from './changeFeed';
 import { createOutbox } from './outbox/createOutbox';
+import { noteLateLanding } from './outbox/lateLandings';
 import { releaseItem, sendItem } from './outbox/senders';
 import { personKey } from './queries';
-import { createQueryClient, storedCacheOf } from './queryCache';
+import { createQueryClient } from './queryClient';
 import { createRemembered } from './remembered';
+import { createStoredCache } from './storedCache';
 
 const Context = createContext(null);
 
@@ -21,19 +24,21 @@ export const useUser = () => useUserScope().user;
 function createScope(user) {
   const queryClient = createQueryClient();
   const feed = createChangeFeed({ queryClient, api, userId: user.id });
+  const cache = createStoredCache({ storage: AsyncStorage, userId: user.id, queryClient });
+  const remembered = createRemembered(user.id);
   const outbox = createOutbox({
     storage: AsyncStorage,
     userId: user.id,
     newId: randomUUID,
     send: (item) => sendItem(api, item),
-    settle: (item) => feed.sync(item.projectId),
+    async settle(item) {
+      await feed.sync(item.projectId);
+      await noteLateLanding(remembered, item);
+    },
     release: releaseItem,
+    makeRoom: cache.drop,
   });
-  return { user, queryClient, feed, outbox, remembered: createRemembered(user.id), ...storedCacheOf(user.id) };
-}
-
-function WhenRestored({ children }) {
-  return useIsRestoring() ? null : children;
+  return { user, queryClient, feed, outbox, remembered, cache };
 }
 
 /** One person's cache, change feed and outbox. Key it by their id, so that the next person starts with their own. */
@@ -42,11 +47,15 @@ export function UserScope({ user, children }) {
   const [loading, setLoading] = useState({ done: false });
 
   useEffect(() => {
-    const { outbox, remembered, queryClient } = scope;
-    Promise.all([outbox.start(), remembered.load()]).then(
-      () => setLoading({ done: true }),
-      (error) => setLoading({ error }),
-    );
+    const { user, outbox, remembered, cache, queryClient } = scope;
+    let stopped = false;
+    // The outbox comes last: what it sends is followed by a poll, which needs the stored cursor.
+    Promise.all([cache.start(), remembered.load()])
+      .then(() => stopped || outbox.start())
+      .then(
+        () => setLoading({ done: true }),
+        (error) => setLoading({ error }),
+      );
     const stopReconnect = onReconnect(() => {
       outbox.flush();
       queryClient.invalidateQueries({ queryKey: personKey() }, { cancelRefetch: false });
@@ -54,9 +63,14 @@ export function UserScope({ user, children }) {
     const appState = AppState.addEventListener('change', (state) => {
       focusManager.setFocused(state === 'active');
       if (state === 'active') outbox.flush();
+      else cache.save();
     });
+    const stopTabs = onChangeInOtherTab(outboxPrefix(user.id), outbox.reload);
     return () => {
+      stopped = true;
       outbox.stop();
+      cache.stop();
+      stopTabs();
       stopReconnect();
       appState.remove();
     };
@@ -64,10 +78,8 @@ export function UserScope({ user, children }) {
 
   if (loading.error) throw loading.error;
   return (
-    <PersistQueryClientProvider client={scope.queryClient} persistOptions={scope.persist}>
-      <Context value={scope}>
-        <WhenRestored>{loading.done && children}</WhenRestored>
-      </Context>
-    </PersistQueryClientProvider>
+    <QueryClientProvider client={scope.queryClient}>
+      <Context value={scope}>{loading.done && children}</Context>
+    </QueryClientProvider>
   );
 }

@@ -15,6 +15,7 @@ export function createChangeFeed({ queryClient, api, userId }) {
   const cache = queryClient.getQueryCache();
   const cursorKey = (projectId) => projectKey(projectId, 'cursor');
   const queues = new Map();
+  const nextRounds = new Map();
   /** For each project, when its reads were last known to be current. */
   const syncedAt = createStore(() => ({}));
 
@@ -89,7 +90,14 @@ export function createChangeFeed({ queryClient, api, userId }) {
   /** Resolves once the screens show everything that was committed before this call. */
   function sync(projectId) {
     if (!queues.has(projectId)) queues.set(projectId, inTurn());
-    return queues.get(projectId)(() => catchUp(projectId));
+    // Callers share a round that has not begun, so that a hundred sent writes cost two polls.
+    if (!nextRounds.has(projectId)) {
+      nextRounds.set(
+        projectId,
+        queues.get(projectId)(() => nextRounds.delete(projectId) && catchUp(projectId)),
+      );
+    }
+    return nextRounds.get(projectId);
   }
 
   const lastSynced = (projectId) =>

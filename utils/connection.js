@@ -27,6 +27,9 @@ export async function watchedFetch(url, options = {}) {
   setTimeout(() => giveUp.abort(), String(url).includes('/storage/v1/') ? TRANSFER_TIMEOUT_MS : CALL_TIMEOUT_MS);
   try {
     const response = await fetch(url, { ...options, signal: giveUp.signal });
+    // Supabase never answers with a page, but a site's guest Wi-Fi does.
+    if (response.headers.get('Content-Type')?.includes('text/html'))
+      throw new TypeError('A page came in place of an answer');
     report(true);
     return response;
   } catch (error) {

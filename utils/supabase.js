@@ -2,13 +2,14 @@ import { createClient } from '@supabase/supabase-js';
 import { createApi } from '#api';
 import { SESSION_KEY } from '@/constants/storageKeys';
 import { watchedFetch } from './connection';
+import { guardSession } from './guardSession';
 import { secureStorage } from './secureStorage';
 import { missingSettings, settings } from './settings';
 
 function connect() {
   return createClient(settings.url, settings.key, {
     auth: { storage: secureStorage, storageKey: SESSION_KEY, detectSessionInUrl: false },
-    global: { fetch: watchedFetch },
+    global: { fetch: guardSession(watchedFetch, settings.key, () => api.client.auth.refreshSession()) },
     // Realtime is not used, and its default transport throws where there is no WebSocket.
     realtime: { transport: class {} },
   });

@@ -4,6 +4,8 @@ import { SESSION_KEY } from '../../constants/storageKeys.js';
 export async function openAs(browser, person, options) {
   const localStorage = person ? [{ name: SESSION_KEY, value: JSON.stringify(person.session) }] : [];
   const context = await browser.newContext({
+    // Calls that pass through a service worker cannot be held back by a test.
+    serviceWorkers: 'block',
     ...options,
     storageState: { cookies: [], origins: [{ origin: options.baseURL, localStorage }] },
   });

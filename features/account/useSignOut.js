@@ -7,7 +7,7 @@ import { leaveToProjects } from '@/utils/navigation';
 
 /** Signs out and clears this person's cache from the device. Their unsent work stays for their next sign-in. */
 export function useSignOut() {
-  const { outbox, forgetCache } = useUserScope();
+  const { outbox, cache } = useUserScope();
   return async () => {
     const unsent = outbox.store.getState().items.filter((item) => item.state !== 'sent').length;
     const warning = {
@@ -20,6 +20,6 @@ export function useSignOut() {
     leaveToProjects();
     await releasePushToken();
     await signOut();
-    await forgetCache();
+    await cache.forget();
   };
 }

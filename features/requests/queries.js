@@ -82,7 +82,7 @@ export function useRequestsOn(first, last = first) {
 
 function useQueuedWrites() {
   const { id } = useProject();
-  return useOutboxItems((item) => item.projectId === id && item.patch);
+  return useOutboxItems((item) => item.projectId === id && (item.patch || item.creates));
 }
 
 function copyInCachedDays(queryClient, projectId, requestId) {

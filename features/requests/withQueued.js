@@ -1,4 +1,5 @@
 import { msOf } from '#rules/time';
+import { blockersOf } from '../../store/outbox/dependencies.js';
 
 /** Versions are UTC timestamps from one source, so they sort as text. */
 export const newerOf = (one, other) => (!one || (other?.updated_at ?? '') > (one.updated_at ?? '') ? other : one);
@@ -16,13 +17,19 @@ export function withQueued(requests, items) {
   const offer = (request) => byId.set(request.id, newerOf(byId.get(request.id), request));
   requests.forEach(offer);
 
+  const blockers = blockersOf(items);
   for (const item of items) {
-    if (item.state === 'sent' && item.result?.id === item.requestId) offer(item.result);
-    if (item.state !== 'waiting') continue;
-    // A write that moves a request here from another day brings the copy that it started from.
-    byId.set(item.requestId, withWrite(byId.get(item.requestId) ?? item.base, item));
+    if ((blockers.get(item.id) ?? item).state === 'refused') continue;
+    if (item.creates) {
+      for (const request of item.creates)
+        if (!byId.has(request.id)) byId.set(request.id, { ...request, unsent: [item.id] });
+    } else if (item.state === 'sent' && item.result?.id === item.requestId) {
+      offer(item.result);
+    } else if (item.state === 'waiting') {
+      // A write that moves a request here from another day brings the copy that it started from.
+      byId.set(item.requestId, withWrite(byId.get(item.requestId) ?? item.base, item));
+    }
   }
-  for (const item of items) if (item.kind === 'create_request' && item.state === 'refused') byId.delete(item.requestId);
 
   return [...byId.values()]
     .map((request) => [msOf(request.starts_at), request])

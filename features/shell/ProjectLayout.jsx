@@ -5,6 +5,7 @@ import { TaskScreen } from '@/components/shell/TaskScreen';
 import { useLastProjectId, useProjects } from '@/features/projects/queries';
 import { useSiteLists } from '@/features/setup/queries';
 import { SiteContext, describeSite } from '@/features/setup/site';
+import { ProjectSync } from '@/features/sync/ProjectSync';
 import { ProjectContext } from '@/store/project';
 import { useFeedPolling } from '@/store/useFeedPolling';
 import { useUserScope } from '@/store/UserScope';
@@ -37,6 +38,7 @@ function OpenProject({ project }) {
     <ProjectContext value={project}>
       <SiteContext value={site}>
         <ProjectFrame />
+        <ProjectSync />
       </SiteContext>
     </ProjectContext>
   );

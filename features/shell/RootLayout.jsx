@@ -1,13 +1,18 @@
 import { useEffect } from 'react';
 import { AppFrame } from '@/components/shell/AppFrame';
 import { ScreenStack } from '@/components/shell/ScreenStack';
+import { SectionNotices } from '@/components/shell/SectionScreen';
 import { AccountGate } from '@/features/account/AccountGate';
 import { MissingSettingsScreen } from '@/features/account/MissingSettingsScreen';
 import { SignInScreen } from '@/features/account/SignInScreen';
 import { PushHandling } from '@/features/notices/PushHandling';
+import { SyncStrip } from '@/features/sync/SyncStrip';
 import { useSession, watchSession } from '@/store/session';
 import { UserScope } from '@/store/UserScope';
+import { keepAppOnDevice } from '@/utils/keepAppOnDevice';
 import { missingSettings } from '@/utils/settings';
+
+const NOTICES = <SyncStrip />;
 
 // Sign-in is drawn in the navigator's place rather than routed to, so that the link which opened the app survives it.
 function SignInGuard() {
@@ -19,7 +24,9 @@ function SignInGuard() {
   return (
     <UserScope key={user.id} user={user}>
       <AccountGate>
-        <ScreenStack />
+        <SectionNotices value={NOTICES}>
+          <ScreenStack />
+        </SectionNotices>
         <PushHandling />
       </AccountGate>
     </UserScope>
@@ -27,5 +34,6 @@ function SignInGuard() {
 }
 
 export function RootLayout() {
+  useEffect(keepAppOnDevice, []);
   return <AppFrame>{missingSettings.length ? <MissingSettingsScreen /> : <SignInGuard />}</AppFrame>;
 }

@@ -3,6 +3,7 @@ import { Refusal } from '#rules/failures';
 import { outboxPrefix } from '../../constants/storageKeys.js';
 import { inTurn } from '../../utils/inTurn.js';
 import { readPrefixed } from '../../utils/readPrefixed.js';
+import { blockersOf, dependentsOf } from './dependencies.js';
 
 /**
  * What a screen hands over.
@@ -12,23 +13,21 @@ import { readPrefixed } from '../../utils/readPrefixed.js';
  * @property {string} [requestId]
  * @property {object} args
  * @property {string} summary What it is, in words, for a list of unsent work.
+ * @property {string} [text] What was typed, for the same list.
+ * @property {object[]} [creates] The requests that it makes, when it makes several.
  * @property {string} [lane] Writes in one lane go in order. By default each request is a lane.
  * @property {object} [patch] Fields to show on the request until the server's copy has them.
  * @property {object} [base] The request as it was shown when the write was made.
  *
  * As stored, it also has a `format`, an `id` (the operation's), an `order` and a `state`: 'waiting',
- * 'refused' with its `failure`, or 'sent' with its `result` until the reads have caught up.
+ * 'refused' with its `failure`, or 'sent' with its `result` and whether it `waited`, until the reads catch up.
  */
 
 const OUTBOX_FORMAT = 1;
 const backOff = (failures) => Math.min(1000 * 2 ** (failures - 1), 60_000);
 
-/** Everything queued for a request needs the write that creates it. */
-export const dependsOn = (item, other) =>
-  other.kind === 'create_request' && other.requestId === item.requestId && other.id !== item.id;
-
 /** One person's queue of writes: saved on the device first, then sent until the server gives an answer. */
-export function createOutbox({ storage, userId, newId, send, settle, release = () => {}, retryDelay = backOff }) {
+export function createOutbox({ storage, userId, newId, send, settle, release, makeRoom, retryDelay = backOff }) {
   const prefix = outboxPrefix(userId);
   const store = createStore(() => ({ items: [] }));
   const items = () => store.getState().items;
@@ -39,16 +38,28 @@ export function createOutbox({ storage, userId, newId, send, settle, release = (
   const failures = new Map();
   const resting = new Map();
   let running = false;
+  let lastHoldUp = Date.now();
 
   async function put(item) {
-    await storage.setItem(prefix + item.id, JSON.stringify(item));
+    const save = () => storage.setItem(prefix + item.id, JSON.stringify(item));
+    await save().catch(async () => {
+      await makeRoom?.();
+      await save();
+    });
     show([...others(item.id), item]);
     return item;
   }
 
+  // From storage, since another browser tab may have finished or discarded it.
+  async function stored(id) {
+    const item = JSON.parse(await storage.getItem(prefix + id));
+    if (!item) show(others(id));
+    return item;
+  }
+
   const update = (id, changes) =>
-    storing(() => {
-      const item = items().find((held) => held.id === id);
+    storing(async () => {
+      const item = await stored(id);
       return item && put({ ...item, ...changes });
     });
 
@@ -56,7 +67,7 @@ export function createOutbox({ storage, userId, newId, send, settle, release = (
     storing(async () => {
       await storage.removeItem(prefix + item.id);
       show(others(item.id));
-      await release(item);
+      await release?.(item);
     });
 
   async function advance(item) {
@@ -64,11 +75,14 @@ export function createOutbox({ storage, userId, newId, send, settle, release = (
       await settle(item);
       return remove(item);
     }
+    if (!(await storing(() => stored(item.id)))) return;
     try {
-      return await update(item.id, { state: 'sent', result: await send(item) });
+      const result = await send(item);
+      await update(item.id, { state: 'sent', result, waited: item.order <= lastHoldUp });
     } catch (error) {
-      if (!(error instanceof Refusal)) throw error;
-      return update(item.id, { state: 'refused', failure: { key: error.key, details: error.details } });
+      // Once its person has signed out, a refusal says nothing about the write.
+      if (!(error instanceof Refusal) || !running) throw error;
+      await update(item.id, { state: 'refused', failure: { key: error.key, details: error.details } });
     }
   }
 
@@ -78,6 +92,7 @@ export function createOutbox({ storage, userId, newId, send, settle, release = (
       await advance(item);
       failures.delete(item.id);
     } catch {
+      lastHoldUp = Date.now();
       failures.set(item.id, (failures.get(item.id) ?? 0) + 1);
       const wake = () => resting.delete(item.id) && pump();
       if (running) resting.set(item.id, setTimeout(wake, retryDelay(failures.get(item.id))));
@@ -88,12 +103,12 @@ export function createOutbox({ storage, userId, newId, send, settle, release = (
 
   function pump() {
     const busyLanes = new Set();
-    const uncreated = new Set();
+    const blockers = blockersOf(items());
     for (const item of running ? items() : []) {
-      const isNext = item.state === 'waiting' && !busyLanes.has(item.lane) && !uncreated.has(item.requestId);
-      if ((isNext || item.state === 'sent') && !inFlight.has(item.id) && !resting.has(item.id)) attempt(item);
+      if (item.state === 'refused' || blockers.has(item.id)) continue;
+      const isNext = item.state === 'sent' || !busyLanes.has(item.lane);
+      if (isNext && !inFlight.has(item.id) && !resting.has(item.id)) attempt(item);
       if (item.state === 'waiting') busyLanes.add(item.lane);
-      if (item.state !== 'sent' && item.kind === 'create_request') uncreated.add(item.requestId);
     }
   }
 
@@ -102,15 +117,19 @@ export function createOutbox({ storage, userId, newId, send, settle, release = (
     resting.clear();
   }
 
-  /** Reads the queue again, since another browser tab may have added to it, and tries everything now. */
+  /** Reads the queue again, for what another browser tab has done to it. */
+  const reload = () => storing(async () => show((await readPrefixed(storage, prefix)).map(([, item]) => item)));
+
+  /** Tries everything now. */
   async function flush() {
-    await storing(async () => show((await readPrefixed(storage, prefix)).map(([, item]) => item)));
+    await reload();
     endRests();
     pump();
   }
 
   return {
     store,
+    reload,
     flush,
 
     start() {
@@ -149,7 +168,7 @@ export function createOutbox({ storage, userId, newId, send, settle, release = (
     /** Drops a write, and whatever depended on it. */
     async discard(id) {
       const item = items().find((held) => held.id === id);
-      if (item) await Promise.all([...items().filter((other) => dependsOn(other, item)), item].map(remove));
+      if (item) await Promise.all([...dependentsOf(item, items()), item].map(remove));
     },
   };
 }

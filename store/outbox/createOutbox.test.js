@@ -16,7 +16,14 @@ async function open({ storage = memoryStorage(), userId = 'sam', send }) {
   return { ...outbox, storage, states, until };
 }
 
-const write = (kind, requestId) => ({ kind, requestId, projectId: 'site', args: {}, summary: `${kind} ${requestId}` });
+const write = (kind, requestId) => ({
+  kind,
+  requestId,
+  projectId: 'site',
+  args: {},
+  patch: { id: requestId },
+  summary: `${kind} ${requestId}`,
+});
 const hang = () => new Promise(() => {});
 
 test('a write that was in flight when the app closed is sent at the next start, under the same id', async () => {

@@ -1,12 +1,9 @@
+import { callSqlFunction } from './callSqlFunction';
 import { PHOTO_SENDERS } from './photoSenders';
 import { PREFERENCE_SENDERS } from './preferenceSenders';
 
 /** Kinds that are more than one SQL call: `send(api, item)`, and `release(item)` to free what they hold. */
 const SENDERS = { ...PHOTO_SENDERS, ...PREFERENCE_SENDERS };
-
-function callSqlFunction(api, { kind, id, projectId, requestId, args }) {
-  return api.rpc(kind, { operation_id: id, project_id: projectId, request_id: requestId, ...args });
-}
 
 export const sendItem = (api, item) => (SENDERS[item.kind]?.send ?? callSqlFunction)(api, item);
 

@@ -1,0 +1,29 @@
+// Settling a queued edit that met a newer copy.
+import { REQUEST_FIELDS, changedFields } from '#rules/request';
+import { edit } from '../requests/requestWrites.js';
+
+/** What these edits changed, together. A time brings its other end, or half of each side's could be kept. */
+export function fieldsOf(edits) {
+  const mine = Object.assign({}, ...edits.map((item) => item.args.fields));
+  const { starts_at, ends_at } = edits[0].base;
+  return mine.starts_at || mine.ends_at ? { starts_at, ends_at, ...mine } : mine;
+}
+
+/** Each field that either side changed: its value in `theirs`, and in `mine` if that is kept. */
+export function differencesOf(edits, newer) {
+  const mine = fieldsOf(edits);
+  const shown = ['status', ...REQUEST_FIELDS, 'assignee_id'];
+  const theirs = changedFields(edits[0].base, Object.fromEntries(shown.map((field) => [field, newer[field]])));
+  const kept = { ...newer, ...edit(newer, mine)?.patch };
+  return shown
+    .filter((field) => field in mine || field in theirs || kept[field] !== newer[field])
+    .map((field) => ({ field, theirs: newer[field], mine: kept[field], byThem: field in theirs, byMe: field in mine }));
+}
+
+/** Writes the edits' fields over the newer copy, as one edit. It is queued before they go, so that a crash loses nothing. */
+export async function keepMine(outbox, edits, newer) {
+  const write = edit(newer, fieldsOf(edits));
+  const item = write && (await outbox.add(write));
+  await outbox.discard(edits[0].id);
+  return item;
+}
