@@ -12,7 +12,12 @@ jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID 
 
 jest.mock('expo-secure-store', () => {
   const keychain = require('../memoryStorage').memoryStorage({ valueBytes: 2048 });
-  return { getItemAsync: keychain.getItem, setItemAsync: keychain.setItem, deleteItemAsync: keychain.removeItem };
+  return {
+    keychain,
+    getItemAsync: keychain.getItem,
+    setItemAsync: keychain.setItem,
+    deleteItemAsync: keychain.removeItem,
+  };
 });
 
 jest.mock('@react-native-community/datetimepicker', () => ({

@@ -1,0 +1,67 @@
+import { addDays } from '#rules/time';
+import { loseSignal } from '../../../dev/testing/signal.js';
+import { expect, test } from '../fixtures.js';
+import { block, button, choose, field, fillRequest, press, shownText } from '../steps.js';
+import { openCached, untilStored } from './device.js';
+
+test('days, details and pick-lists that were never opened are there offline, and other days say so', async ({
+  site,
+  open,
+}) => {
+  const [behind, ahead, beyond] = [-7, 26, 60].map((days) => addDays(site.date, days));
+  await site.book({ title: 'Rebar', date: behind, gate_id: site.gateA });
+  await site.book({ title: 'Glazing', date: ahead, gate_id: site.gateA, notes: 'A-frames', escort_id: site.admin.id });
+  await site.book({ title: 'Turf', date: beyond });
+  const page = await openCached(site, open);
+  await untilStored(page, `"member","${site.admin.id}"`);
+  const regainSignal = await loseSignal(page);
+  const show = (date) => page.goto(site.path(`calendar?date=${date}&at=09:00`));
+
+  await page.goto('/');
+  await expect(page).toHaveURL(/\/calendar$/);
+  await expect(page.getByRole('button', { name: /^Offline/ })).toBeVisible();
+  await show(behind);
+  await expect(block(page, 'Rebar')).toBeVisible();
+  await show(ahead);
+  await block(page, 'Glazing').click();
+  await expect(shownText(page, 'A-frames')).toBeVisible();
+  await expect(shownText(page, 'Dana Ortiz')).toBeVisible();
+
+  await show(beyond);
+  await expect(shownText(page, 'Not on this device yet')).toBeVisible();
+  await regainSignal();
+  await expect(shownText(page, 'Not on this device yet')).toBeHidden();
+});
+
+test('nothing in a half-filled form changes when the signal drops and comes back', async ({ site, open }) => {
+  const page = await openCached(site, open);
+  await press(page, 'Book');
+  await fillRequest(page, { Title: 'Drywall', Notes: 'Level 4', gate: 'Gate B' });
+  await page.context().setOffline(true);
+  await choose(page, 'Escort', 'Dana Ortiz');
+  await page.waitForEvent('requestfailed');
+  await page.context().setOffline(false);
+  await page.waitForResponse('**/changes_since');
+
+  await expect(field(page, 'Title')).toHaveValue('Drywall');
+  await expect(field(page, 'Notes')).toHaveValue('Level 4');
+  await expect(button(page, 'Gate: Gate B')).toBeVisible();
+  await expect(button(page, 'Escort: Dana Ortiz')).toBeVisible();
+});
+
+test('the web app itself loads with no network at all', async ({ site, open }) => {
+  await site.book({ title: 'Rebar', gate_id: site.gateA });
+  const page = await openCached(site, open, { serviceWorkers: 'allow' });
+  await page.evaluate(() => navigator.serviceWorker.ready);
+  await expect
+    .poll(() =>
+      page.evaluate(() =>
+        Promise.all([...document.scripts].map(async ({ src }) => !src || Boolean(await caches.match(src)))),
+      ),
+    )
+    .not.toContain(false);
+
+  await page.context().setOffline(true);
+  await page.reload();
+  await expect(block(page, 'Rebar')).toBeVisible();
+});
