@@ -1,9 +1,9 @@
-import { HOUR, addDays, fromSite, isDate, isTime, msOf, toSite } from './time.js';
+import { DAY_MINUTES, HOUR, addDays, fromSite, isDate, isTime, minutesOf, msOf, toSite } from './time.js';
 
 export const LONGEST_HOURS = 12;
 export const LONGEST_ACTUAL_HOURS = 24;
 
-const SKIPPED = 'The clocks go forward and skip this time. Choose another.';
+export const SKIPPED_TIME = 'The clocks go forward and skip this time. Choose another.';
 
 /** What is wrong with a span's end, in words, or null. */
 export function spanProblem(start, end, longestHours = LONGEST_HOURS) {
@@ -37,9 +37,20 @@ export function resolveSpan({ date, start, end }, zone, { longestHours = LONGEST
   };
   const starts_at = instantOf(date, start, keep?.starts_at);
   const ends_at = instantOf(endsNextDay({ start, end }) ? addDays(date, 1) : date, end, keep?.ends_at);
-  if (!starts_at) return { field: 'start', problem: SKIPPED };
-  if (!ends_at) return { field: 'end', problem: SKIPPED };
+  if (!starts_at) return { field: 'start', problem: SKIPPED_TIME };
+  if (!ends_at) return { field: 'end', problem: SKIPPED_TIME };
 
   const problem = spanProblem(starts_at, ends_at, longestHours);
   return problem ? { field: 'end', problem } : { starts_at, ends_at };
+}
+
+const minutesOnTheClock = (from, to) => (to - from + DAY_MINUTES) % DAY_MINUTES;
+
+/** Whether a span lies wholly inside one of the site's shifts, which may run through midnight. */
+export function isInWorkHours({ starts_at, ends_at }, { time_zone, work_start, work_end }) {
+  const [start, end] = [starts_at, ends_at].map((instant) => toSite(instant, time_zone).minutes);
+  const opens = minutesOf(work_start);
+  return (
+    minutesOnTheClock(opens, start) + minutesOnTheClock(start, end) <= minutesOnTheClock(opens, minutesOf(work_end))
+  );
 }
