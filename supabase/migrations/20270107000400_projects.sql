@@ -31,6 +31,7 @@ create table public.memberships (
 create index on public.memberships (user_id);
 create index on public.memberships (project_id, email);
 create index on public.memberships (project_id) where role = 'admin' and removed_at is null;
+create index on public.memberships (project_id) where operator_of <> '{}';
 
 create function private.my_projects()
 returns uuid[] language sql stable security definer set search_path = '' as $$

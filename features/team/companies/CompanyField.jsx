@@ -1,0 +1,37 @@
+import { useState } from 'react';
+import { ScrollView, View } from 'react-native';
+import { Chip } from '@/components/Chip';
+import { TextField } from '@/components/form/TextField';
+import { TextRow } from '@/components/form/TextRow';
+import { useCompanies } from './queries';
+import { suggestCompanies } from './suggestCompanies';
+
+/** A text field that offers the project's companies as it is typed into. `row` draws it as an edge-to-edge form row. */
+export function CompanyField({ row, ...field }) {
+  // Never switched off again: a tap on a suggestion takes the focus first, and the suggestion must still be there.
+  const [entered, setEntered] = useState(false);
+  const companies = useCompanies(entered);
+  const suggestions = entered ? suggestCompanies(companies, field.value ?? '') : [];
+  const Entry = row ? TextRow : TextField;
+
+  return (
+    <View>
+      <Entry autoCapitalize="words" autoCorrect={false} onFocus={() => setEntered(true)} {...field} />
+      {suggestions.length > 0 && (
+        <ScrollView
+          horizontal
+          role="group"
+          aria-label="Companies on this project"
+          keyboardShouldPersistTaps="always"
+          showsHorizontalScrollIndicator={false}
+          className={row ? 'border-b border-line' : ''}
+          contentContainerClassName={`gap-2 ${row ? 'px-4 py-2' : 'pt-2'}`}
+        >
+          {suggestions.map((company) => (
+            <Chip key={company} label={company} onPress={() => field.onChange(company)} />
+          ))}
+        </ScrollView>
+      )}
+    </View>
+  );
+}
