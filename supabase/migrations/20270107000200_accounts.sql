@@ -15,15 +15,24 @@ create table public.accounts (
   owner_id uuid not null unique references public.profiles,
   plan text not null default 'trial' check (plan in ('trial', 'paid', 'expired')),
   trial_ends_at timestamptz not null default now() + interval '14 days',
+  -- The trial starts afresh once, when the account makes its first project.
+  trial_restarted boolean not null default false,
+  -- The last of the warnings at 7, 3 and 1 days that was given.
+  trial_warning int,
+  paid_until timestamptz,
+  -- The store subscription that pays for the plan. A paid plan without one was granted by hand.
   billing_customer_id text
 );
+create index on public.accounts (trial_ends_at) where plan = 'trial';
+create index on public.accounts (paid_until) where plan = 'paid';
 
 alter table public.profiles enable row level security;
 alter table public.accounts enable row level security;
 create policy "People read their own profile" on public.profiles
   for select to authenticated using (id = (select auth.uid()));
 create policy "People change their own profile" on public.profiles
-  for update to authenticated using (id = (select auth.uid())) with check (id = (select auth.uid()) and display_name is not null);
+  for update to authenticated using (id = (select auth.uid()) and deleted_at is null)
+  with check (id = (select auth.uid()) and display_name is not null);
 create policy "Owners read their own account" on public.accounts
   for select to authenticated using (owner_id = (select auth.uid()));
 grant select, update (display_name, phone) on public.profiles to authenticated;

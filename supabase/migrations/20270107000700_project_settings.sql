@@ -67,7 +67,8 @@ create function public.list_projects()
 returns jsonb language sql stable security definer set search_path = '' as $$
   select coalesce(jsonb_agg(to_jsonb(p) || jsonb_build_object(
     'role', m.role, 'company', m.company, 'operator_of', m.operator_of, 'revision', r.revision,
-    'owner_id', a.owner_id, 'plan', private.plan_now(a), 'trial_ends_at', a.trial_ends_at
+    'owner_id', a.owner_id, 'plan', private.plan_now(a), 'trial_ends_at', a.trial_ends_at,
+    'trial_days_left', private.trial_days_left(a)
   ) order by p.archived, private.folded(p.name), p.id), '[]')
   from public.memberships m
   join public.projects p on p.id = m.project_id

@@ -19,9 +19,11 @@ import { UNIT_SYSTEMS } from './units.js';
  * @property {string} owner_id
  * @property {'trial'|'paid'|'expired'} plan
  * @property {string} trial_ends_at
+ * @property {number} trial_days_left By the server's clock, rounded up.
  * @property {number} revision
  */
 
+export const TRIAL_DAYS = 14;
 export const TRIAL_PROJECTS = 2;
 export const ROLES = ['member', 'admin'];
 export const EQUIPMENT_KINDS = ['crane', 'hoist', 'forklift', 'pump', 'other'];

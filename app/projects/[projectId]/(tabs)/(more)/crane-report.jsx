@@ -1,0 +1,1 @@
+export { CraneReportRoute as default } from '@/features/reports/routes';

@@ -1,0 +1,45 @@
+import { Card } from '@/components/Card';
+import { Segmented } from '@/components/Segmented';
+import { useSite } from '@/features/setup/site';
+import { useRemembered } from '@/store/useRemembered';
+import { Bars } from './Bars';
+import { GROUPINGS, MEASURES, columnsFor, groupsOf, measuresFor } from './breakdown';
+import { ChipRow } from './ChipRow';
+import { ranked } from './figures';
+import { Pair, ReportCard, ReportPart } from './ReportCard';
+import { Table } from './Table';
+
+export function ChartsTab({ summary, openBar }) {
+  const [by, setBy] = useRemembered('reportGrouping', 'gate');
+  const [wanted, setWanted] = useRemembered('reportMeasure', 'count');
+  const offered = measuresFor(by);
+  const chosen = offered.includes(wanted) ? wanted : 'count';
+  const measure = MEASURES[chosen];
+  const groups = ranked(groupsOf(summary, by, useSite()), measure.value);
+  const noun = GROUPINGS[by].label.toLowerCase();
+  const table = { columns: columnsFor(by), rows: groups };
+
+  return (
+    <Pair>
+      <Card className="xl:flex-1">
+        <ChipRow label="Group by" choices={GROUPINGS} value={by} onChange={setBy} />
+        <Segmented
+          label="Measure"
+          options={offered.map((value) => ({ value, label: MEASURES[value].label }))}
+          value={chosen}
+          onChange={setWanted}
+        />
+        <ReportPart title={`${measure.title} by ${noun}`} note={measure.note}>
+          <Bars
+            groups={groups}
+            measure={measure}
+            onOpen={({ name, filter }) => openBar({ name, filter: { by, ...filter } })}
+          />
+        </ReportPart>
+      </Card>
+      <ReportCard title={`Figures by ${noun}`} csv={{ name: `Bookings by ${noun}`, ...table }} className="xl:flex-1">
+        <Table key={by} label={`Bookings by ${noun}`} {...table} />
+      </ReportCard>
+    </Pair>
+  );
+}

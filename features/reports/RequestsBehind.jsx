@@ -1,0 +1,39 @@
+import { useIsFocused } from 'expo-router';
+import { FlatList } from 'react-native';
+import { FailureBanner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { Dialog } from '@/components/Dialog';
+import { EmptyState } from '@/components/EmptyState';
+import { Loaded } from '@/components/Loaded';
+import { RequestListCard } from '@/features/requests/RequestListCard';
+import { useRequestsBehind } from './queries';
+
+/** The requests behind a bar. It steps aside while one of them is open, and is there again on the way back. */
+export function RequestsBehind({ bar, onClose }) {
+  const query = useRequestsBehind(bar.filter);
+  if (!useIsFocused()) return null;
+
+  const more = () => query.fetchNextPage({ cancelRefetch: false });
+  const footer = (
+    <>
+      <FailureBanner error={query.error} className="mb-2" />
+      <Button label="Show more" look="soft" busy={query.isFetchingNextPage} onPress={more} />
+    </>
+  );
+  return (
+    <Dialog tall title={bar.name} onClose={onClose}>
+      <Loaded query={query}>
+        {(requests) => (
+          <FlatList
+            data={requests}
+            contentContainerClassName="gap-2 px-4 pb-4 pt-1"
+            renderItem={({ item }) => <RequestListCard request={item} withDay />}
+            onEndReached={query.hasNextPage && !query.error ? more : undefined}
+            ListEmptyComponent={<EmptyState icon="calendar-outline" title="No bookings count here" />}
+            ListFooterComponent={query.hasNextPage ? footer : null}
+          />
+        )}
+      </Loaded>
+    </Dialog>
+  );
+}
