@@ -1,21 +1,31 @@
+import { router } from 'expo-router';
 import { TRIAL_PROJECTS } from '#rules/project';
 import { ask } from '@/components/Prompts';
 import { useProjects } from '@/features/projects/queries';
 import { useUser } from '@/store/UserScope';
+import { usePlan } from './queries';
 
-/** Whether the trial's projects are used up, and the prompt that says so. The server holds the cap itself. */
+/** Whether the plan has room for no more projects, and the prompt that leads to Billing. The server holds the cap itself. */
 export function useProjectCap() {
   const user = useUser();
+  const plan = usePlan().data;
   const onTrial =
     useProjects().data?.filter((project) => project.owner_id === user.id && project.plan === 'trial') ?? [];
-  return {
-    reached: onTrial.length >= TRIAL_PROJECTS,
-    promptUpgrade: () =>
-      ask({
-        title: 'Upgrade for more projects',
-        text: `The free trial covers ${TRIAL_PROJECTS} projects. A paid plan covers any number, and every plan has unlimited people.`,
-        confirm: 'OK',
-        cancel: null,
-      }),
-  };
+  // Until the first project is made, an ended trial can still start afresh.
+  const ended = plan?.plan === 'expired' && plan.trial_restarted;
+
+  async function promptUpgrade() {
+    const why = ended
+      ? 'Your plan has ended.'
+      : `The free trial covers ${TRIAL_PROJECTS} projects, archived ones included.`;
+    const question = {
+      title: 'Upgrade for more projects',
+      text: `${why} A paid plan covers any number of projects, and every plan has unlimited people.`,
+      confirm: 'See plans',
+      cancel: 'Not now',
+    };
+    if (await ask(question)) router.push('/billing');
+  }
+
+  return { reached: ended || onTrial.length >= TRIAL_PROJECTS, promptUpgrade };
 }

@@ -112,14 +112,18 @@ begin
 end $$;
 
 create function public.my_plan()
-returns jsonb language sql stable security definer set search_path = '' as $$
-  select jsonb_build_object(
-    'plan', private.plan_now(a), 'trial_ends_at', trial_ends_at, 'trial_days_left', private.trial_days_left(a),
-    'trial_restarted', trial_restarted, 'paid_until', paid_until, 'from_store', billing_customer_id is not null,
+returns jsonb language plpgsql security definer set search_path = '' as $$
+declare
+  a public.accounts;
+begin
+  select * into a from public.accounts where owner_id = auth.uid();
+  if not found then perform private.refuse(403, 'no_account'); end if;
+  return jsonb_build_object(
+    'plan', private.plan_now(a), 'trial_ends_at', a.trial_ends_at, 'trial_days_left', private.trial_days_left(a),
+    'trial_restarted', a.trial_restarted, 'paid_until', a.paid_until, 'from_store', a.billing_customer_id is not null,
     'subscribed', exists (select from private.subscriptions where account_id = a.id and ended_at is null),
-    'projects', (select count(*) from public.projects where account_id = a.id))
-  from public.accounts a where owner_id = auth.uid()
-$$;
+    'projects', (select count(*) from public.projects where account_id = a.id));
+end $$;
 
 revoke execute on function public.record_subscription, public.end_subscription, public.claim_due_subscriptions, public.my_plan from public;
 grant execute on function public.record_subscription, public.end_subscription, public.claim_due_subscriptions to service_role;
