@@ -125,6 +125,8 @@ begin
           select date_part('dow', slot) as weekday, date_part('hour', slot) as hour, count(*) as count
           from counted, lateral (select date_trunc('hour', lower(span) at time zone zone) as began) site,
             generate_series(began, greatest(began, (upper(span) - interval '1 microsecond') at time zone zone), '1 hour') slot
+          -- Not the hour that the clocks skip.
+          where date_trunc('hour', slot at time zone zone at time zone zone) = slot
           group by 1, 2
         ) hours),
       'days', (
