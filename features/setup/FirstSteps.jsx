@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { isReadOnly } from '#rules/project';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
@@ -45,7 +46,7 @@ export function FirstSteps() {
   const site = useSite();
   const progress = useSetupProgress().data;
   const [adding, setAdding] = useState(null);
-  if (!progress || progress.booked) return null;
+  if (!progress || progress.booked || isReadOnly(project)) return null;
 
   const addTo = (list) => ({ done: site[list].length > 0, onPress: () => setAdding(list) });
   const open = (screen) => () => router.push(projectPath(project.id, screen));

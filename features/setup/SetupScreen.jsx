@@ -9,6 +9,7 @@ import { useDestinations } from '@/features/shell/destinations';
 import { useProject } from '@/store/project';
 import { formatTimeRange, zoneCity } from '@/utils/format';
 import { projectPath } from '@/utils/navigation';
+import { ArchiveRow } from './ArchiveRow';
 import { FirstSteps } from './FirstSteps';
 import { LIST_WORDS } from './listWords';
 import { useSite } from './site';
@@ -56,6 +57,9 @@ export const SetupScreen = adminsOnly(function Setup() {
           {others.map(({ label, icon, href }) => (
             <Row key={href} icon={`${icon}-outline`} label={label} onPress={() => router.push(href)} />
           ))}
+        </RowGroup>
+        <RowGroup title="When the job is done">
+          <ArchiveRow />
         </RowGroup>
       </Page>
     </SectionScreen>

@@ -35,12 +35,12 @@ export function useSetupProgress() {
     (await api.run((db) => db.from(table).select('project_id').eq('project_id', id).limit(2))).length;
   return useQuery(
     projectQuery(id, ['setupProgress'], {
-      watches: [{ topic: 'people' }, { topic: 'invitations' }, { topic: 'requests' }],
+      watches: [{ topic: 'people' }, { topic: 'invitations' }, { topic: 'join_code' }, { topic: 'requests' }],
       async queryFn() {
-        const [people, invitations, requests] = await Promise.all(
-          ['memberships', 'invitations', 'requests'].map(rowsOf),
+        const [people, invitations, codes, requests] = await Promise.all(
+          ['memberships', 'invitations', 'join_codes', 'requests'].map(rowsOf),
         );
-        return { invited: people > 1 || invitations > 0, booked: requests > 0 };
+        return { invited: people > 1 || invitations > 0 || codes > 0, booked: requests > 0 };
       },
     }),
   );
@@ -48,6 +48,10 @@ export function useSetupProgress() {
 
 export function useUpdateProject() {
   return useProjectMutation((fields, project) => api.rpc('update_project', { project_id: project.id, fields }));
+}
+
+export function useSetArchived() {
+  return useProjectMutation((archived, project) => api.rpc('set_archived', { project_id: project.id, archived }));
 }
 
 export function useSaveListItem(list) {

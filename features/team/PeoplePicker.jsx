@@ -4,13 +4,24 @@ import { EmptyState } from '@/components/EmptyState';
 import { PickerSheet } from '@/components/form/PickerSheet';
 import { Loaded } from '@/components/Loaded';
 import { Row } from '@/components/Row';
-import { useMemberName, usePeopleSearch } from './people';
+import { dotted } from '@/utils/format';
+import { readMoreOf, useMemberName, usePeopleSearch } from './people';
+import { useRecentPeople } from './useRecentPeople';
 
 /** The one way to choose a person. `onChange` gets their id, or null for `none`, and then their membership. */
 export function PeoplePicker({ onChange, ...sheet }) {
   const [search, setSearch] = useState('');
   const found = usePeopleSearch(search);
-  const people = found.data ?? [];
+  const [lastPicked, notePicked] = useRecentPeople();
+  const recent = search.trim() ? [] : lastPicked;
+  const isRecent = (person) => recent.some(({ user_id }) => user_id === person.user_id);
+  const people = [...recent, ...(found.data ?? []).filter((person) => !isRecent(person))];
+
+  function pick(userId) {
+    const picked = people.find((person) => person.user_id === userId);
+    if (picked) notePicked(userId);
+    onChange(userId, picked);
+  }
 
   return (
     <PickerSheet
@@ -21,16 +32,11 @@ export function PeoplePicker({ onChange, ...sheet }) {
       options={people.map((person) => ({
         value: person.user_id,
         label: person.display_name,
-        detail: person.company,
+        detail: dotted(isRecent(person) && 'Recent', person.company),
         leading: <Avatar name={person.display_name} size={40} />,
       }))}
-      onChange={(id) =>
-        onChange(
-          id,
-          people.find((person) => person.user_id === id),
-        )
-      }
-      onEndReached={() => found.hasNextPage && !found.isFetching && found.fetchNextPage()}
+      onChange={pick}
+      onEndReached={readMoreOf(found)}
       empty={
         <Loaded query={found}>
           {() => (

@@ -1,17 +1,22 @@
-import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
+import { z } from 'zod';
+import { folded } from '#rules/text';
 import { useProject } from '@/store/project';
-import { projectQuery } from '@/store/queries';
+import { projectKey, projectQuery } from '@/store/queries';
 import { batched, chunksOf } from '@/utils/batched';
 import { api } from '@/utils/supabase';
 
-const SEARCH_PAGE = 25;
+// A small first page opens as fast on any team. Whoever scrolls past it gets larger ones.
+const pageSize = (after) => (after ? 200 : 25);
 // The ids go in the address of the call, which must stay short.
 const IDS_PER_CALL = 100;
 const COLUMNS = 'user_id, display_name, company, role, email, phone, operator_of, removed_at';
 
 const readMember = batched(async (projectId, userIds) => {
+  // One malformed id, from a link that was cut short, would fail the whole batch.
+  const wellFormed = userIds.filter((id) => z.guid().safeParse(id).success);
   const pages = await Promise.all(
-    chunksOf(userIds, IDS_PER_CALL).map((ids) =>
+    chunksOf(wellFormed, IDS_PER_CALL).map((ids) =>
       api.run((db) => db.from('memberships').select(COLUMNS).eq('project_id', projectId).in('user_id', ids)),
     ),
   );
@@ -35,20 +40,51 @@ export function useMemberName(userId) {
   return userId ? (member?.display_name ?? 'Someone') : '';
 }
 
-/** The project's people by name, a page at a time. */
-export function usePeopleSearch(text) {
+const listKey = (group, query) => ['people', group, query];
+
+const heldPeople = (queryClient, projectId, group = 'everyone') =>
+  queryClient.getQueryData(projectKey(projectId, ...listKey(group, '')))?.pages.flat() ?? [];
+
+/** A member as a query. Their row in the list on this device serves until their own is read. */
+export function usePerson(userId) {
   const { id } = useProject();
+  const queryClient = useQueryClient();
+  const read = useQuery(memberQuery(id, userId));
+  if (read.data !== undefined) return read;
+  return { ...read, data: heldPeople(queryClient, id).find((person) => person.user_id === userId) };
+}
+
+/**
+ * The project's people by name, a page at a time. `group` is 'everyone', 'admins' or 'operators'.
+ * With no signal it searches those whom this device has already listed.
+ */
+export function usePeopleSearch(text, group = 'everyone') {
+  const { id } = useProject();
+  const queryClient = useQueryClient();
   const query = text.trim();
-  return useInfiniteQuery(
-    projectQuery(id, ['people', query], {
+  const found = useInfiniteQuery(
+    projectQuery(id, listKey(group, query), {
       watches: [{ topic: 'people' }],
       keep: !query,
       fleeting: Boolean(query),
-      queryFn: ({ pageParam }) => api.rpc('search_people', { project_id: id, query, after: pageParam }),
+      queryFn: ({ pageParam: after }) =>
+        api.rpc('search_people', { project_id: id, query, group, after, limit: pageSize(after) }),
       initialPageParam: '',
-      getNextPageParam: (page) => (page.length === SEARCH_PAGE ? page.at(-1).sort_name : undefined),
+      getNextPageParam: (page, _, after) => (page.length === pageSize(after) ? page.at(-1).sort_name : undefined),
       placeholderData: keepPreviousData,
-      select: (data) => data.pages.flat(),
+      select: joinPages,
     }),
   );
+  if (found.data || !found.errorUpdateCount) return found;
+
+  const words = folded(query).split(/\s+/);
+  const held = heldPeople(queryClient, id, group).filter((person) =>
+    words.every((word) => person.search_text.includes(word)),
+  );
+  return held.length ? { ...found, data: held } : found;
 }
+
+export const joinPages = (data) => data.pages.flat();
+
+/** A list's `onEndReached` for a query that comes in pages. */
+export const readMoreOf = (query) => () => query.hasNextPage && !query.isFetching && query.fetchNextPage();

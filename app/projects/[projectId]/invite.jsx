@@ -1,1 +1,1 @@
-export { InviteScreen as default } from '@/features/team/InviteScreen';
+export { InviteScreen as default } from '@/features/team/invitations/InviteScreen';
