@@ -40,10 +40,27 @@ export function useMemberName(userId) {
   return userId ? (member?.display_name ?? 'Someone') : '';
 }
 
-const listKey = (group, query) => ['people', group, query];
+const IN_GROUP = {
+  everyone: () => true,
+  admins: (person) => person.role === 'admin',
+  operators: (person) => person.operator_of.length > 0,
+};
 
-const heldPeople = (queryClient, projectId, group = 'everyone') =>
-  queryClient.getQueryData(projectKey(projectId, ...listKey(group, '')))?.pages.flat() ?? [];
+/** Everyone whom this device has listed or named, for when there is no signal. */
+function heldPeople(queryClient, projectId) {
+  const held = (kind) => queryClient.getQueriesData({ queryKey: projectKey(projectId, kind) }).map(([, data]) => data);
+  const people = [...held('people').flatMap((list) => list?.pages.flat()), ...held('member')].filter(Boolean);
+  return [...new Map(people.map((person) => [person.user_id, person])).values()]
+    .filter((person) => !person.removed_at)
+    .sort((a, b) => (folded(a.display_name) < folded(b.display_name) ? -1 : 1));
+}
+
+function matches({ display_name, company, email }, query) {
+  const text = folded([display_name, company, email].join(' '));
+  return folded(query)
+    .split(/\s+/)
+    .every((word) => text.includes(word));
+}
 
 /** A member as a query. Their row in the list on this device serves until their own is read. */
 export function usePerson(userId) {
@@ -56,14 +73,14 @@ export function usePerson(userId) {
 
 /**
  * The project's people by name, a page at a time. `group` is 'everyone', 'admins' or 'operators'.
- * With no signal it searches those whom this device has already listed.
+ * With no signal it searches those whom this device already knows.
  */
 export function usePeopleSearch(text, group = 'everyone') {
   const { id } = useProject();
   const queryClient = useQueryClient();
   const query = text.trim();
   const found = useInfiniteQuery(
-    projectQuery(id, listKey(group, query), {
+    projectQuery(id, ['people', group, query], {
       watches: [{ topic: 'people' }],
       keep: !query,
       fleeting: Boolean(query),
@@ -77,10 +94,7 @@ export function usePeopleSearch(text, group = 'everyone') {
   );
   if (found.data || !found.errorUpdateCount) return found;
 
-  const words = folded(query).split(/\s+/);
-  const held = heldPeople(queryClient, id, group).filter((person) =>
-    words.every((word) => person.search_text.includes(word)),
-  );
+  const held = heldPeople(queryClient, id).filter((person) => IN_GROUP[group](person) && matches(person, query));
   return held.length ? { ...found, data: held } : found;
 }
 

@@ -21,8 +21,9 @@ test('a new admin sets up a site, a member books, and each sees what the other d
     await expect(admin.getByRole('button', { name: `${step}, done` })).toBeVisible();
   }
   await press(admin, 'Invite your team');
-  await field(admin, 'E-mail').fill(memberEmail);
+  await field(admin, 'E-mail addresses').fill(memberEmail);
   await press(admin, 'Invite');
+  await press(dialog(admin), 'Done');
   await expect(admin.getByRole('button', { name: 'Invite your team, done' })).toBeVisible();
   await admin.getByRole('link', { name: 'Calendar' }).click();
 
