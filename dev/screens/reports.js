@@ -11,14 +11,14 @@ export default function reports({ demo, empty }) {
     act: tapping(...targets),
   });
   const [charts, production] = [
-    ['radio', 'Charts'],
-    ['radio', 'Production'],
+    ['tab', 'Charts'],
+    ['tab', 'Production'],
   ];
 
   return [
-    shot('report-overview', 'reports', ['radio', 'Overview']),
-    shot('report-companies', 'reports', charts, ['radio', 'Company'], ['radio', 'Hours']),
-    shot('report-equipment', 'reports', charts, ['radio', 'Equipment'], ['radio', 'In use']),
+    shot('report-overview', 'reports', ['tab', 'Overview']),
+    shot('report-companies', 'reports', charts, ['tab', 'Company'], ['radio', 'Hours']),
+    shot('report-equipment', 'reports', charts, ['tab', 'Equipment'], ['radio', 'In use']),
     shot('report-behind-bar', 'reports', charts, ['button', /^Gate A:/]),
     shot('report-production', 'reports', production),
     shot('report-weight', 'reports', production, ['radio', 'This month'], ['radio', 'Weight']),

@@ -53,8 +53,8 @@ export function PlanCard({ plan }) {
         {text}
       </Text>
       <View className="flex-row flex-wrap gap-3 border-t border-line pt-4">
-        <Fact icon="business-outline" label="Projects" value={used} className="grow basis-36" />
-        <Fact icon="people-outline" label="On every plan" value="Unlimited people" className="grow basis-36" />
+        <Fact icon="business-outline" label="Projects" value={used} className="grow basis-48" />
+        <Fact icon="people-outline" label="On every plan" value="Unlimited people" className="grow basis-48" />
       </View>
     </ThemeScope>
   );

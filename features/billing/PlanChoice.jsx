@@ -5,7 +5,6 @@ import { Icon } from '@/components/Icon';
 import { Skeleton } from '@/components/Loaded';
 import { Text } from '@/components/Text';
 import { Touch } from '@/components/Touch';
-import { sentenceFor } from '@/constants/refusals';
 
 function Offer({ plan, chosen, onPress }) {
   return (
@@ -39,7 +38,8 @@ function Offer({ plan, chosen, onPress }) {
 /** The store's plans, or why there are none. */
 export function PlanChoice({ offers, value, onChange }) {
   if (offers.error?.key === 'no_store') {
-    const text = `${sentenceFor(offers.error)} Whoever runs your Gateboard service can give you one.`;
+    const text =
+      'A plan cannot be bought here, because this build is not connected to an app store. Whoever runs your Gateboard service can give you one.';
     return <Banner title="No store in this build" text={text} />;
   }
   if (offers.isPending) return <Skeleton rows={2} />;

@@ -4,10 +4,10 @@ import { useSite } from '@/features/setup/site';
 import { useRemembered } from '@/store/useRemembered';
 import { Bars } from './Bars';
 import { GROUPINGS, MEASURES, columnsFor, groupsOf, measuresFor } from './breakdown';
-import { ChipRow } from './ChipRow';
 import { ranked } from './figures';
 import { Pair, ReportCard, ReportPart } from './ReportCard';
 import { Table } from './Table';
+import { Tabs } from './Tabs';
 
 export function ChartsTab({ summary, openBar }) {
   const [by, setBy] = useRemembered('reportGrouping', 'gate');
@@ -22,7 +22,7 @@ export function ChartsTab({ summary, openBar }) {
   return (
     <Pair>
       <Card className="xl:flex-1">
-        <ChipRow label="Group by" choices={GROUPINGS} value={by} onChange={setBy} />
+        <Tabs label="Group by" choices={GROUPINGS} value={by} onChange={setBy} size="small" className="-mx-4 -mt-3" />
         <Segmented
           label="Measure"
           options={offered.map((value) => ({ value, label: MEASURES[value].label }))}

@@ -1,11 +1,13 @@
-import { useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
+import { IconButton } from '@/components/Button';
 import { Text } from '@/components/Text';
 import { useTheme } from '@/components/theme';
 import { Touch } from '@/components/Touch';
 import { TypeIcon } from '@/components/TypeIcon';
 import { formatBrief, formatNumber } from './figures';
 import { doneOf, plannedOf } from './production';
+import { ReportPart } from './ReportCard';
 
 const PLOT_HEIGHT = 168;
 
@@ -42,9 +44,16 @@ function Column({ span, parts, tallest, onOpen }) {
               </View>
             );
           })}
-        <Text size="caption" weight="semibold" tone={planned ? 'text' : 'textHint'}>
-          {formatBrief(planned)}
-        </Text>
+        <View className="items-center">
+          <Text size="caption" weight="bold" tone={planned ? 'text' : 'textHint'}>
+            {formatBrief(done)}
+          </Text>
+          {done < planned && (
+            <Text size="caption" tone="textSoft">
+              of {formatBrief(planned)}
+            </Text>
+          )}
+        </View>
       </View>
       <Text size="caption" tone="textSoft" className="pt-1 text-center">
         {span.ticks.join('\n')}
@@ -64,39 +73,77 @@ function Key({ label, children }) {
   );
 }
 
-/** Planned against done, over time. It opens at its latest end. */
-export function Columns({ spans, parts, onOpen }) {
-  const scroller = useRef(null);
-  const tallest = Math.max(...spans.map((span) => totalOf(plannedOf, parts, span.sums)));
+function Legend({ parts }) {
   return (
+    <View className="flex-row flex-wrap justify-between gap-x-4 gap-y-2">
+      <View className="flex-row gap-4">
+        <Key label="Done">
+          <View className="h-3.5 w-3.5 rounded-[4px] bg-textSoft" />
+        </Key>
+        <Key label="Planned, not done">
+          <View className="h-3.5 w-3.5 rounded-[4px] border border-textSoft bg-fill" />
+        </Key>
+      </View>
+      <View className="shrink flex-row flex-wrap gap-x-4">
+        {parts.map((part) => (
+          <Key key={part.type} label={part.label}>
+            <TypeIcon type={part.type} size={16} />
+          </Key>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+/** Scrolls sideways by hand or by its arrows. It opens with the point `openAt`, from 0 to 1, at its right edge. */
+function Plot({ title, openAt, children }) {
+  const scroller = useRef(null);
+  const [room, setRoom] = useState(0);
+  const [width, setWidth] = useState(0);
+  const [offset, setOffset] = useState(0);
+  const overflow = width - room;
+
+  const opening = Math.max(openAt * width - room, 0);
+  useEffect(() => {
+    scroller.current?.scrollTo({ x: opening, animated: false });
+  }, [opening]);
+
+  const turn = (pages) =>
+    scroller.current.scrollTo({ x: Math.min(Math.max(offset + pages * room, 0), overflow), animated: false });
+  const arrows = overflow > 1 && (
     <>
+      <IconButton label="Earlier" icon="chevron-back" disabled={offset < 1} onPress={() => turn(-1)} />
+      <IconButton label="Later" icon="chevron-forward" disabled={offset > overflow - 1} onPress={() => turn(1)} />
+    </>
+  );
+  return (
+    <ReportPart title={title} actions={arrows}>
       <ScrollView
         ref={scroller}
         horizontal
         contentContainerClassName="grow pb-2"
-        onContentSizeChange={() => scroller.current?.scrollToEnd({ animated: false })}
+        scrollEventThrottle={16}
+        onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width)}
+        onContentSizeChange={(contentWidth) => setWidth(contentWidth)}
+        onScroll={({ nativeEvent }) => setOffset(nativeEvent.contentOffset.x)}
       >
+        {children}
+      </ScrollView>
+    </ReportPart>
+  );
+}
+
+/** Planned against done, over time. */
+export function Columns({ title, spans, parts, today, onOpen }) {
+  const tallest = Math.max(...spans.map((span) => totalOf(plannedOf, parts, span.sums)));
+  return (
+    <>
+      <Plot title={title} openAt={spans.filter((span) => span.first <= today).length / spans.length}>
         {spans.map((span) => (
           <Column key={span.first} span={span} parts={parts} tallest={tallest} onOpen={onOpen} />
         ))}
-      </ScrollView>
-      <View className="flex-row flex-wrap justify-between gap-x-4 gap-y-2">
-        <View className="flex-row gap-4">
-          <Key label="Done">
-            <View className="h-3.5 w-3.5 rounded-[4px] bg-textSoft" />
-          </Key>
-          <Key label="Planned, not done">
-            <View className="h-3.5 w-3.5 rounded-[4px] border border-textSoft bg-fill" />
-          </Key>
-        </View>
-        <View className="shrink flex-row flex-wrap gap-x-4">
-          {parts.map((part) => (
-            <Key key={part.type} label={part.label}>
-              <TypeIcon type={part.type} size={16} />
-            </Key>
-          ))}
-        </View>
-      </View>
+      </Plot>
+      <Legend parts={parts} />
     </>
   );
 }

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { DAY_MINUTES } from '#rules/time';
-import { unitLabel } from '#rules/units';
+import { fromMetric, unitLabel } from '#rules/units';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { useTheme } from '@/components/theme';
@@ -11,7 +11,7 @@ import { countOf, formatMinutes } from '@/utils/format';
 import { Bars } from './Bars';
 import { MEASURES, columnsFor, groupsOf } from './breakdown';
 import { BusyHours } from './BusyHours';
-import { DASH, amountOf, formatNumber, formatPercent, hoursOf, percentOf, ranked, sumOf } from './figures';
+import { DASH, formatNumber, formatPercent, formatTenths, hoursOf, percentOf, ranked, sumOf } from './figures';
 import { Pair, ReportCard } from './ReportCard';
 import { Table } from './Table';
 
@@ -53,8 +53,8 @@ function formatWait(minutes) {
 
 function Stats({ totals }) {
   const { units } = useProject();
-  const hours = (minutes) => `${formatNumber(hoursOf(minutes))} h`;
-  const volume = (metric) => `${formatNumber(amountOf(metric, 'volume', units))} ${unitLabel('volume', units)}`;
+  const hours = (minutes) => `${formatTenths(hoursOf(minutes))} h`;
+  const volume = (metric) => `${formatNumber(fromMetric(metric, 'volume', units))} ${unitLabel('volume', units)}`;
   const done = formatNumber(totals.done);
   return (
     <View className="flex-row flex-wrap gap-3">

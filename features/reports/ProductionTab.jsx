@@ -1,3 +1,4 @@
+import { todayAt } from '#rules/time';
 import { Card } from '@/components/Card';
 import { Segmented } from '@/components/Segmented';
 import { Text } from '@/components/Text';
@@ -8,7 +9,7 @@ import { Columns } from './Columns';
 import { DASH, formatNumber, sumOf } from './figures';
 import { doneOf, outputsIn, plannedOf, spansOf } from './production';
 import { usePeriod } from './queries';
-import { ReportCard, ReportPart } from './ReportCard';
+import { ReportCard } from './ReportCard';
 import { Table } from './Table';
 
 const DAY_COLUMN = { label: 'Day', value: (day) => day.day, format: formatShortDate };
@@ -26,7 +27,8 @@ const doneOverPlanned = (part) => ({
 
 export function ProductionTab({ summary: { days }, openBar }) {
   const { range } = usePeriod();
-  const outputs = outputsIn(useProject().units);
+  const { units, time_zone } = useProject();
+  const outputs = outputsIn(units);
   const [chosen, setChosen] = useRemembered('reportOutput', 'bookings');
   const { title, parts } = outputs[chosen];
   const total = sumOf(days);
@@ -48,13 +50,12 @@ export function ProductionTab({ summary: { days }, openBar }) {
           onChange={setChosen}
           className="md:max-w-md"
         />
-        <ReportPart title={title}>
-          {parts.some((part) => plannedOf(part, total) > 0) ? (
-            <Columns spans={spansOf(days, range)} parts={parts} onOpen={open} />
-          ) : (
-            <Text tone="textSoft">No booking in this period gives an amount.</Text>
-          )}
-        </ReportPart>
+
+        {parts.some((part) => plannedOf(part, total) > 0) ? (
+          <Columns title={title} today={todayAt(time_zone)} spans={spansOf(days, range)} parts={parts} onOpen={open} />
+        ) : (
+          <Text tone="textSoft">No booking in this period gives an amount.</Text>
+        )}
       </Card>
       <ReportCard
         title="Day by day"

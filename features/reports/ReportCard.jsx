@@ -28,7 +28,7 @@ function CsvButton({ name, columns, rows }) {
 }
 
 /** A chart or a table under its title. `csv` is `{ name, columns, rows }`, for a table that can be shared. */
-export function ReportPart({ title, note, csv, level = 2, className = '', children }) {
+export function ReportPart({ title, note, csv, actions, level = 2, className = '', children }) {
   return (
     <View className={`gap-2 ${className}`}>
       <View className="flex-row items-center gap-2">
@@ -41,6 +41,7 @@ export function ReportPart({ title, note, csv, level = 2, className = '', childr
         >
           {title}
         </Text>
+        {actions}
         {csv && <CsvButton {...csv} />}
       </View>
       {Boolean(note) && (

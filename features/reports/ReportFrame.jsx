@@ -33,10 +33,8 @@ export function ReportFrame({ title, actions, tabs, query, empty, children }) {
       backTo={projectPath(project.id, 'more')}
     >
       <ScrollView contentContainerClassName="grow">
-        <View className="gap-2 border-b border-line bg-card p-3 md:px-6">
-          {tabs}
-          <PeriodChips />
-        </View>
+        {tabs}
+        <PeriodChips />
         <View className="grow gap-3 p-3 md:p-6">
           <Loaded query={query}>{(data) => nothing || children(data, setBar)}</Loaded>
         </View>

@@ -1,14 +1,16 @@
 import { useState } from 'react';
-import { Segmented } from '@/components/Segmented';
-import { optionsOf } from '@/constants/labels';
 import { ChartsTab } from './ChartsTab';
 import { OverviewTab } from './OverviewTab';
 import { ProductionTab } from './ProductionTab';
 import { useReport } from './queries';
 import { ReportFrame } from './ReportFrame';
+import { Tabs } from './Tabs';
 
-const TAB_OPTIONS = optionsOf({ overview: 'Overview', charts: 'Charts', production: 'Production' });
-const TABS = { overview: OverviewTab, charts: ChartsTab, production: ProductionTab };
+const TABS = {
+  overview: { label: 'Overview', Tab: OverviewTab },
+  charts: { label: 'Charts', Tab: ChartsTab },
+  production: { label: 'Production', Tab: ProductionTab },
+};
 
 const NOTHING = {
   icon: 'bar-chart-outline',
@@ -19,13 +21,13 @@ const NOTHING = {
 export function ReportsScreen({ title }) {
   const [tab, setTab] = useState('overview');
   const report = useReport('summary');
-  const Tab = TABS[tab];
+  const { Tab } = TABS[tab];
   return (
     <ReportFrame
       title={title}
       query={report}
       empty={report.data?.totals.count === 0 && NOTHING}
-      tabs={<Segmented label="Report" options={TAB_OPTIONS} value={tab} onChange={setTab} className="md:max-w-md" />}
+      tabs={<Tabs label="Report" choices={TABS} value={tab} onChange={setTab} className="bg-card md:pl-6" />}
     >
       {(summary, openBar) => <Tab summary={summary} openBar={openBar} />}
     </ReportFrame>

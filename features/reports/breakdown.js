@@ -1,5 +1,5 @@
 import { TYPE_LABELS } from '@/constants/labels';
-import { formatNumber, formatPercent, hoursOf, percentOf } from './figures';
+import { formatNumber, formatPercent, formatTenths, hoursOf, percentOf } from './figures';
 
 /** `lane` marks what is booked for a time, and so has a share of the work hours. */
 export const GROUPINGS = {
@@ -13,7 +13,7 @@ export const GROUPINGS = {
 /** Each is also a table's column. */
 export const MEASURES = {
   count: { label: 'Count', title: 'Bookings', value: (group) => group.count, format: formatNumber },
-  hours: { label: 'Hours', title: 'Hours', value: (group) => hoursOf(group.minutes), format: formatNumber },
+  hours: { label: 'Hours', title: 'Hours', value: (group) => hoursOf(group.minutes), format: formatTenths },
   onTime: {
     label: 'On time',
     unit: '%',

@@ -1,18 +1,19 @@
 // The last steps from the server's sums to what a chart or a table shows.
 import { TOP_GROUPS } from '#rules/report';
-import { fromMetric } from '#rules/units';
 
 export const DASH = '–';
 
-const rounded = (value, digits) => Number(value.toFixed(digits));
+export const rounded = (value, digits) => Number(value.toFixed(digits));
 
-export const hoursOf = (minutes) => rounded(minutes / 60, 2);
-export const amountOf = (metric, measure, units) => rounded(fromMetric(metric, measure, units), 2);
+export const hoursOf = (minutes) => minutes / 60;
 
 /** Null with nothing to divide by, so that it shows as a dash and not as 0%. */
-export const percentOf = (part, whole) => (whole > 0 && part != null ? rounded((part / whole) * 100, 1) : null);
+export const percentOf = (part, whole) => (whole > 0 && part != null ? (part / whole) * 100 : null);
 
 export const formatNumber = (value) => value?.toLocaleString(undefined, { maximumFractionDigits: 2 }) ?? DASH;
+
+export const formatTenths = (value) =>
+  value.toLocaleString(undefined, { minimumFractionDigits: 1, maximumFractionDigits: 1 });
 
 /** Only all is 100%, and only none is 0%. */
 export function formatPercent(percent) {

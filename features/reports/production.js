@@ -1,7 +1,7 @@
 import { datesFrom, daysBetween } from '#rules/time';
-import { unitLabel } from '#rules/units';
+import { fromMetric, unitLabel } from '#rules/units';
 import { dateFormatter, formatShortDate } from '@/utils/format';
-import { amountOf, sumOf } from './figures';
+import { sumOf } from './figures';
 import { monthOf } from './periods';
 
 const MOST_DAILY_COLUMNS = 92;
@@ -18,7 +18,7 @@ function weighed(type, name, field, measure, units) {
     type,
     label: `${name} (${unitLabel(measure, units)})`,
     field,
-    convert: (sum) => amountOf(sum, measure, units),
+    convert: (sum) => fromMetric(sum, measure, units),
   };
 }
 

@@ -11,12 +11,12 @@ import { PERIODS } from './periods';
 // A longer report would crowd the calendar out of the stored cache.
 const LONGEST_STORED_DAYS = 62;
 
-/** The period that both reports show. `period` is a preset's name, or `{ first, last }`. */
+/** The period that both reports show. `setPeriod` takes a preset's name, or `{ first, last }`. */
 export function usePeriod() {
   const project = useProject();
   const [period, setPeriod] = useRemembered(`reportPeriod.${project.id}`, 'thirtyDays');
-  const range = typeof period === 'string' ? PERIODS[period].rangeOn(todayAt(project.time_zone)) : period;
-  return { period, setPeriod, range };
+  const preset = typeof period === 'string' ? period : null;
+  return { preset, setPeriod, range: preset ? PERIODS[preset].rangeOn(todayAt(project.time_zone)) : period };
 }
 
 /** A report that is out of sight is not summed again for each booking that changes. */

@@ -1,6 +1,7 @@
 import { folded } from '#rules/text';
 import { csvOf } from '@/utils/csv';
 import { html } from '@/utils/html';
+import { rounded } from './figures';
 import { isWhole } from './periods';
 
 /**
@@ -15,6 +16,8 @@ import { isWhole } from './periods';
 
 export const cellText = ({ value, format }, row) => (format ? format(value(row)) : value(row));
 
+const fileCell = (value) => (typeof value === 'number' ? rounded(value, 2) : value);
+
 /** A table as shareFile takes it. */
 export function csvFileOf(title, range, columns, rows) {
   const words = folded(title).match(/[a-z0-9]+/g) ?? [];
@@ -24,7 +27,7 @@ export function csvFileOf(title, range, columns, rows) {
     mimeType: 'text/csv',
     content: csvOf([
       columns.map(({ label, unit }) => (unit ? `${label} (${unit})` : label)),
-      ...rows.map((row) => columns.map(({ value }) => value(row))),
+      ...rows.map((row) => columns.map(({ value }) => fileCell(value(row)))),
     ]),
   };
 }

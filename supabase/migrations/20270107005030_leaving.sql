@@ -57,27 +57,29 @@ create function public.delete_my_account()
 returns void language plpgsql security definer set search_path = '' as $$
 declare
   me constant uuid := auth.uid();
+  address constant text := private.verified_email();
   own_account uuid;
-  place public.memberships;
+  project uuid;
 begin
   select id into own_account from public.accounts where owner_id = me for no key update;
   if exists (select from public.projects where account_id = own_account) then perform private.refuse(409, 'owns_projects'); end if;
-  perform from public.profiles where id = me for no key update;
+  if (select deleted_at from public.profiles where id = me for no key update) is not null then return; end if;
 
-  for place in select * from public.memberships where user_id = me and own_account is not null order by project_id loop
-    perform private.note_change(place.project_id, 'people', me);
-    if private.is_member(place.project_id, me) then perform private.end_membership(place.project_id, me); end if;
+  for project in
+    select project_id from public.memberships where user_id = me
+    union select project_id from public.invitations where email = address order by 1
+  loop
+    perform private.end_membership(project, me);
     update public.memberships set (display_name, email, phone) = ('Former member', null, null)
-      where project_id = place.project_id and user_id = me;
+      where project_id = project and user_id = me;
+    delete from public.invitations where project_id = project and email = address;
+    if found then perform private.note_change(project, 'invitations'); end if;
   end loop;
 
-  update public.events set details = details || '{"name": "Former member"}' where kind = 'join_asked' and actor_id = me;
-  update public.profiles set (email, display_name, phone, deleted_at) = (null, null, null, now()) where id = me and deleted_at is null;
+  update public.profiles set (email, display_name, phone, deleted_at) = (null, null, null, now()) where id = me;
   delete from public.accounts where id = own_account;
   perform private.remove_identity(me);
 end $$;
-
-create index on public.events (actor_id) where kind = 'join_asked';
 
 revoke execute on function public.hand_over_project, public.delete_project, public.delete_my_account from public;
 grant execute on function public.hand_over_project, public.delete_project, public.delete_my_account to authenticated;
