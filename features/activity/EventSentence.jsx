@@ -2,10 +2,13 @@ import { Fragment } from 'react';
 import { REQUEST_FIELD_LABELS, STATUS_ICONS } from '@/constants/labels';
 import { FieldValue, MemberName, isBlank } from '@/features/requests/FieldValue';
 import { numberOf } from '@/features/requests/requestWrites';
-import { listOf } from '@/utils/format';
+import { useProject } from '@/store/project';
+import { formatHours, listOf } from '@/utils/format';
+
+const FIELD_LABELS = { ...REQUEST_FIELD_LABELS, actual_start: 'Actual start', actual_end: 'Actual finish' };
 
 function Change({ field, from, to }) {
-  const name = REQUEST_FIELD_LABELS[field].toLowerCase();
+  const name = FIELD_LABELS[field].toLowerCase();
   const [before, after] = [from, to].map((value, side) => <FieldValue key={side} field={field} value={value} />);
   if (field === 'notes') return 'changed the notes';
   if (field === 'starts_at') return ['moved it from ', before, ' to ', after];
@@ -17,7 +20,7 @@ function Change({ field, from, to }) {
 function Changes({ changes }) {
   const shiftOf = (change) => change && Date.parse(change.to) - Date.parse(change.from);
   const movedWhole = shiftOf(changes.starts_at) === shiftOf(changes.ends_at);
-  return Object.keys(REQUEST_FIELD_LABELS)
+  return Object.keys(FIELD_LABELS)
     .filter((field) => field in changes && !(field === 'ends_at' && movedWhole))
     .map((field, index) => (
       <Fragment key={field}>
@@ -27,7 +30,18 @@ function Changes({ changes }) {
     ));
 }
 
-const despite = ({ overrode }) => (overrode ? ` despite the conflict with ${listOf(overrode.map(numberOf))}` : '');
+const MOST_NAMED = 5;
+
+function despite({ overrode }) {
+  if (!overrode) return '';
+  const names = overrode.slice(0, MOST_NAMED).map((other) => numberOf(other) || `a closure (${other.reason})`);
+  if (overrode.length > MOST_NAMED) names.push(`${overrode.length - MOST_NAMED} more`);
+  return ` despite the conflict with ${listOf(names)}`;
+}
+
+function Ran({ actual_start, actual_end }) {
+  return formatHours(actual_start, actual_end, useProject().time_zone);
+}
 
 /** For each kind of event, its icon and what follows the name of whoever did it. */
 const EVENTS = {
@@ -38,6 +52,7 @@ const EVENTS = {
       <>
         <Changes changes={details.changes} />
         {from_status !== to_status && ', so it is pending again'}
+        {details.arrival_cleared && ', and no longer marked as arrived'}
       </>
     ),
   },
@@ -65,7 +80,32 @@ const EVENTS = {
   },
   voided: { icon: STATUS_ICONS.void, words: () => 'voided it' },
   restored: { icon: 'arrow-undo', words: ({ to_status, details }) => `restored it to ${to_status}${despite(details)}` },
-  completed: { icon: STATUS_ICONS.completed, words: () => 'completed it' },
+  cancel_asked: { icon: 'hand-left-outline', words: () => 'asked to cancel it' },
+  cancel_dropped: { icon: 'arrow-undo', words: () => 'kept it, so it is not cancelled' },
+  arrived: {
+    icon: 'flag-outline',
+    words: ({ details }) => (
+      <>
+        marked it arrived (<FieldValue field="actual_start" value={details.actual_start} />)
+      </>
+    ),
+  },
+  completed: {
+    icon: STATUS_ICONS.completed,
+    words: ({ details }) => (
+      <>
+        completed it
+        {details.actual_end && (
+          <>
+            {' '}
+            (<Ran {...details} />)
+          </>
+        )}
+      </>
+    ),
+  },
+  actuals_corrected: { icon: 'stopwatch-outline', words: ({ details }) => <Changes changes={details.changes} /> },
+  closure_hit: { icon: 'remove-circle-outline', words: () => 'added a closure that hits it' },
 };
 
 export const iconOfEvent = (event) => EVENTS[event.kind]?.icon ?? 'create-outline';

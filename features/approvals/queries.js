@@ -61,6 +61,7 @@ const joinQueue = ({ pages }) => ({ entries: pages.flatMap((page) => page.entrie
 export function useQueue(urgent) {
   const { id } = useProject();
   return usePages(['approval-queue', urgent], {
+    watches: [{ topic: 'requests' }, { topic: 'closures' }],
     queryFn: ({ pageParam }) => api.rpc('approval_queue', { project_id: id, urgent, after: pageParam }),
     initialPageParam: 0,
     getNextPageParam: ({ entries }) => (entries.length === PAGE ? entries.at(-1).request.number : undefined),
@@ -136,6 +137,6 @@ export function useMyPastRequests() {
 /** These requests in order of start, with this device's queued writes laid over them, and any that only it has yet. */
 export function useWithQueued(requests) {
   const { id } = useProject();
-  const queued = useOutboxItems((item) => item.projectId === id && item.patch);
+  const queued = useOutboxItems((item) => item.projectId === id && (item.patch || item.creates));
   return useMemo(() => withQueued(requests ?? [], queued), [requests, queued]);
 }

@@ -15,13 +15,12 @@ export function useMyRequests() {
   const requests = useWithQueued(query.data);
   const [setAside, keepAside] = useRemembered(`rejections-set-aside:${useProject().id}`, NONE);
 
-  const groupFor = (request) => groupOf(request, person, now, setAside);
   const groups = { attention: [], waiting: [], coming: [], past: [] };
-  for (const request of requests) groups[groupFor(request)].push(request);
+  for (const request of requests) groups[groupOf(request, person, now, setAside)].push(request);
 
   function dismiss(rejected) {
     const stillListed = setAside.filter((version) => requests.some((request) => request.updated_at === version));
     keepAside([...stillListed, rejected.updated_at]);
   }
-  return { query, groups, groupFor, dismiss, now };
+  return { query, groups, dismiss, now };
 }

@@ -6,10 +6,11 @@ import { Text } from '@/components/Text';
 import { useTheme } from '@/components/theme';
 import { TypeIcon } from '@/components/TypeIcon';
 import { STATUS_LABELS } from '@/constants/labels';
+import { formatClosureSpan } from '@/features/closures/closureWords';
 import { nameOfRequest } from '@/features/requests/requestWrites';
 import { useSite } from '@/features/setup/site';
 import { useProject } from '@/store/project';
-import { countOf, dotted, formatHour, formatHours, formatMoment } from '@/utils/format';
+import { countOf, dotted, formatHour, formatHours } from '@/utils/format';
 import { closedWords } from './ConflictLine';
 import { overlapOf, timelineOf } from './timeline';
 
@@ -75,7 +76,7 @@ export function ConflictTimeline({ request, conflicts }) {
   const closureLane = (closure) => ({
     icon: <Icon name="remove-circle" size={16} tone="textSoft" />,
     title: closedWords(closure, site),
-    detail: dotted(closure.reason, `until ${formatMoment(closure.ends_at, zone)}`),
+    detail: dotted(closure.reason, formatClosureSpan(closure, zone)),
     bar: { borderColor: colors.fieldBorder, backgroundColor: colors.fieldBorder },
   });
 

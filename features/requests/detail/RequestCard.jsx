@@ -1,5 +1,6 @@
 import { Banner } from '@/components/Banner';
 import { Card } from '@/components/Card';
+import { CancelAsk } from '@/features/approvals/CancelAsk';
 import { RequestActions } from '@/features/approvals/RequestActions';
 import { SyncNotice } from '@/features/sync/SyncNotice';
 import { ConflictNotice } from '../ConflictNotice';
@@ -19,7 +20,8 @@ export function RequestCard({ request }) {
       )}
       {isOpen && <ConflictNotice request={request} conflicts={conflicts} />}
       <SyncNotice request={request} />
-      <RequestActions request={request} />
+      <CancelAsk request={request} />
+      <RequestActions request={request} conflicts={conflicts} />
       <RequestTools request={request} />
     </Card>
   );

@@ -5,8 +5,10 @@ import { Text } from '@/components/Text';
 import { useTheme } from '@/components/theme';
 import { TypeIcon } from '@/components/TypeIcon';
 import { REQUEST_FIELD_ICONS, REQUEST_FIELD_LABELS, TYPE_LABELS } from '@/constants/labels';
+import { punctuality } from '@/features/approvals/gate/punctuality';
+import { GateMark } from '@/features/approvals/GateMark';
 import { useProject } from '@/store/project';
-import { dotted, formatSpan } from '@/utils/format';
+import { dotted, formatMoment, formatSpan } from '@/utils/format';
 import { FieldValue, isBlank } from '../FieldValue';
 import { numberOf } from '../requestWrites';
 
@@ -22,6 +24,20 @@ const FACTS = [
   'feature_id',
 ];
 
+function Actuals({ request, zone }) {
+  const { actual_start, actual_end } = request;
+  const started = punctuality(request, actual_start);
+  if (!actual_end)
+    return <Fact icon="flag-outline" label={`Arrived ${started}`} value={formatMoment(actual_start, zone)} />;
+  return (
+    <Fact
+      icon="stopwatch-outline"
+      label={`Actual, started ${started}`}
+      value={formatSpan(actual_start, actual_end, zone)}
+    />
+  );
+}
+
 /** Everything that a request says. */
 export function RequestSummary({ request }) {
   const zone = useProject().time_zone;
@@ -30,11 +46,12 @@ export function RequestSummary({ request }) {
   return (
     <>
       <View className="gap-1">
-        <View className="flex-row items-center gap-2">
+        <View className="flex-row flex-wrap items-center gap-2">
           <TypeIcon type={request.type} size={18} />
-          <Text size="small" weight="semibold" tone={colors.type[request.type].solid} className="flex-1">
+          <Text size="small" weight="semibold" tone={colors.type[request.type].solid} className="grow">
             {dotted(TYPE_LABELS[request.type], numberOf(request))}
           </Text>
+          <GateMark request={request} />
           <View testID="status">
             <StatusBadge status={request.status} />
           </View>
@@ -57,13 +74,7 @@ export function RequestSummary({ request }) {
           ))}
         </View>
       )}
-      {request.actual_end && (
-        <Fact
-          icon="stopwatch-outline"
-          label="Actual"
-          value={formatSpan(request.actual_start, request.actual_end, zone)}
-        />
-      )}
+      {request.actual_start && <Actuals request={request} zone={zone} />}
       {request.notes && (
         <View className="rounded-md bg-page p-3">
           <Text size="caption" tone="textHint">

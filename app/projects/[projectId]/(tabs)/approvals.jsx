@@ -1,0 +1,1 @@
+export { ApprovalsTab as default } from '@/features/approvals/ApprovalsTab';

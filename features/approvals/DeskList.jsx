@@ -1,0 +1,22 @@
+import { FlatList } from 'react-native';
+import { Loaded, Skeleton } from '@/components/Loaded';
+import { PAGE_COLUMN } from '@/components/shell/Page';
+
+/** A list of cards that reads more of its `query` as it scrolls. Until that has data, it stands in place of `empty`. */
+export function DeskList({ query, empty, ...list }) {
+  return (
+    <FlatList
+      contentContainerClassName={`${PAGE_COLUMN} gap-3 p-3 md:py-6`}
+      initialNumToRender={6}
+      windowSize={7}
+      onEndReachedThreshold={2}
+      onEndReached={() => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })}
+      ListEmptyComponent={<Loaded query={query}>{() => empty}</Loaded>}
+      ListFooterComponent={query.isFetchingNextPage ? <Skeleton rows={1} /> : null}
+      {...list}
+    />
+  );
+}
+
+/** A list's name with its length, for the control that switches between lists. */
+export const withCount = (label, count) => (count ? `${label} ${count > 99 ? '99+' : count}` : label);
