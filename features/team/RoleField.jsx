@@ -6,7 +6,7 @@ export function RoleField(field) {
     <SelectField
       label="Role"
       options={optionsOf(ROLE_LABELS)}
-      hint="Members book. Admins also approve, and set up the site."
+      hint="Members book. Admins also approve and set up."
       {...field}
     />
   );

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { Chip } from '@/components/Chip';
 import { TextField } from '@/components/form/TextField';
 import { TextRow } from '@/components/form/TextRow';
@@ -18,19 +18,15 @@ export function CompanyField({ row, ...field }) {
     <View>
       <Entry autoCapitalize="words" autoCorrect={false} onFocus={() => setEntered(true)} {...field} />
       {suggestions.length > 0 && (
-        <ScrollView
-          horizontal
+        <View
           role="group"
-          aria-label="Companies on this project"
-          keyboardShouldPersistTaps="always"
-          showsHorizontalScrollIndicator={false}
-          className={row ? 'border-b border-line' : ''}
-          contentContainerClassName={`gap-2 ${row ? 'px-4 py-2' : 'pt-2'}`}
+          aria-label="Suggestions"
+          className={`flex-row flex-wrap gap-2 ${row ? 'border-b border-line px-4 py-2' : 'pt-2'}`}
         >
           {suggestions.map((company) => (
             <Chip key={company} label={company} onPress={() => field.onChange(company)} />
           ))}
-        </ScrollView>
+        </View>
       )}
     </View>
   );

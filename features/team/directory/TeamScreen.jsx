@@ -57,11 +57,7 @@ export function TeamScreen() {
 
   const alone = canInvite && size?.people === 1 && group === 'everyone' && !search;
   const waysIn = (
-    <EmptyState
-      icon="people-outline"
-      title="Get every trade on the board"
-      text="Any number of people can join, on every plan."
-    >
+    <EmptyState icon="people-outline" title="Get every trade on the board" text="Every plan has unlimited people.">
       <Button label="Invite by e-mail" icon="mail-outline" onPress={open('invite')} />
       <Button label="Use a join code" icon="qr-code-outline" look="tint" onPress={open('join-code')} />
     </EmptyState>
