@@ -5,7 +5,7 @@ import { useProject } from '@/store/project';
 import { useRequestsOn } from './queries';
 
 // A query with no data forgets its error each time that it tries again.
-const hasFailed = (query) => !query.data && Boolean(query.error || query.errorUpdateCount);
+export const hasFailed = (query) => !query.data && Boolean(query.error || query.errorUpdateCount);
 
 /** The first and the last site date that a span touches. */
 export const datesTouchedBy = ({ starts_at, ends_at }, zone) =>

@@ -52,7 +52,7 @@ export function EditRequestScreen() {
       action={original.status === 'rejected' ? 'Resubmit' : 'Save changes'}
       backTo={backTo}
       original={original}
-      defaultValues={valuesOf(original, project)}
+      opening={{ values: valuesOf(original, project) }}
       onSave={(fields) => editRequest(original, fields)}
       onSaved={() => goBack(backTo)}
     />

@@ -1,29 +1,22 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
-import { isDate, minutesOf, timeOf, toSite } from '#rules/time';
+import { toSite } from '#rules/time';
+import { EmptyState } from '@/components/EmptyState';
+import { Loaded } from '@/components/Loaded';
+import { TaskScreen } from '@/components/shell/TaskScreen';
+import { useCreateSeries } from '@/features/series/queries';
+import { useSite } from '@/features/setup/site';
 import { useProject } from '@/store/project';
 import { projectPath } from '@/utils/navigation';
+import { useRequest } from '../queries';
 import { useRequestWrites } from '../useRequestWrites';
-import { valuesOf } from './formValues';
+import { openingAt, openingFrom } from './openings';
 import { RequestForm } from './RequestForm';
 
-/** An hour from the start of work or, today, from the next full hour. */
-function likelySpan(project, wantedDate) {
-  const now = toSite(Date.now(), project.time_zone);
-  const date = isDate(wantedDate) ? wantedDate : now.date;
-  const nextHour = date === now.date ? Math.min(Math.ceil(now.minutes / 60), 23) * 60 : 0;
-  const start = Math.max(minutesOf(project.work_start), nextHour);
-  return { date, start: timeOf(start), end: timeOf(start + 60) };
-}
-
-export function NewRequestScreen() {
-  const { date } = useLocalSearchParams();
+function NewRequest({ link, copied }) {
   const project = useProject();
+  const here = { project, site: useSite(), now: Date.now() };
   const { createRequest } = useRequestWrites();
-  const [defaultValues] = useState(() => ({
-    ...valuesOf({ company: project.company }, project),
-    ...likelySpan(project, date),
-  }));
+  const createSeries = useCreateSeries();
 
   function showOnCalendar(request) {
     const start = toSite(request.starts_at, project.time_zone);
@@ -32,12 +25,39 @@ export function NewRequestScreen() {
 
   return (
     <RequestForm
-      title="New request"
+      title={copied ? 'Book again' : 'New request'}
       action="Send for approval"
       backTo={projectPath(project.id)}
-      defaultValues={defaultValues}
-      onSave={createRequest}
+      opening={copied ? openingFrom(copied, here) : openingAt(link, here)}
+      onSave={(fields, spans) => (spans ? createSeries(fields, spans) : createRequest(fields))}
       onSaved={showOnCalendar}
     />
   );
+}
+
+function BookAgain({ requestId }) {
+  const project = useProject();
+  const query = useRequest(requestId);
+  if (query.data) return <NewRequest copied={query.data} />;
+  return (
+    <TaskScreen title="Book again" backTo={projectPath(project.id)}>
+      <Loaded query={query}>
+        {() => (
+          <EmptyState
+            icon="help-circle-outline"
+            title="There is no such booking to copy"
+            text="Open one on the calendar, and choose Book again."
+          />
+        )}
+      </Loaded>
+    </TaskScreen>
+  );
+}
+
+export function NewRequestScreen() {
+  // A parameter that a link repeats arrives as a list.
+  const link = Object.fromEntries(
+    Object.entries(useLocalSearchParams()).map(([name, value]) => [name, [value].flat()[0]]),
+  );
+  return link.copy ? <BookAgain requestId={link.copy} /> : <NewRequest link={link} />;
 }

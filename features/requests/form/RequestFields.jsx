@@ -1,30 +1,22 @@
 import { useWatch } from 'react-hook-form';
 import { unitLabel } from '#rules/units';
 import { Field } from '@/components/form/Field';
-import { PickerRow } from '@/components/form/PickerRow';
 import { TextField } from '@/components/form/TextField';
 import { TextRow } from '@/components/form/TextRow';
 import { REQUEST_FIELD_ICONS, REQUEST_FIELD_LABELS } from '@/constants/labels';
-import { choicesFrom, useSite } from '@/features/setup/site';
-import { PersonRow } from '@/features/team/PeoplePicker';
-import { useProject } from '@/store/project';
-import { SlotWarnings } from './SlotWarnings';
+import { RepeatRow } from '@/features/series/RepeatRow';
+import { CompanyField } from '@/features/team/companies/CompanyField';
+import { EscortRow } from './EscortRow';
+import { ListRow } from './ListRow';
+import { RecentText } from './RecentText';
+import { SlotFields } from './SlotFields';
 import { TypeChoice } from './TypeChoice';
-import { WhenRows } from './WhenRows';
 
 const TITLE_EXAMPLES = { delivery: 'Drywall, level 4', crane: 'Rooftop unit 2', concrete: 'Level 9 deck pour' };
 
-export function RequestFields({ form, original }) {
-  const { units } = useProject();
-  const site = useSite();
+export function RequestFields({ form, original, units, likelyDates }) {
   const type = useWatch({ control: form.control, name: 'type' });
-
   const row = (name) => ({ form, name, label: REQUEST_FIELD_LABELS[name], icon: REQUEST_FIELD_ICONS[name] });
-  const listRow = (name, list) => ({
-    ...row(name),
-    options: choicesFrom(site[list], [original?.[name], form.getValues(name)].flat()),
-    emptyText: 'An admin adds these under Site setup.',
-  });
 
   return (
     <>
@@ -35,12 +27,11 @@ export function RequestFields({ form, original }) {
         name="title"
         label="Title"
         placeholder={TITLE_EXAMPLES[type]}
-        className="px-4 pb-2 pt-3"
+        className="px-4 pb-1 pt-3"
       />
-      <WhenRows form={form} />
-      <Field as={PickerRow} {...listRow('gate_id', 'gates')} none="No gate" />
-      <Field as={PickerRow} {...listRow('equipment_ids', 'equipment')} multiple />
-      <SlotWarnings form={form} original={original} />
+      <RecentText form={form} name="title" />
+      <SlotFields form={form} original={original} likelyDates={likelyDates} />
+      {!original && <RepeatRow form={form} />}
       {type === 'crane' && (
         <>
           <Field as={TextRow} {...row('load_description')} />
@@ -50,12 +41,13 @@ export function RequestFields({ form, original }) {
       {type === 'concrete' && (
         <>
           <Field as={TextRow} {...row('mix_design')} />
+          <RecentText form={form} name="mix_design" />
           <Field as={TextRow} {...row('volume_m3')} inputMode="decimal" unit={unitLabel('volume', units)} />
         </>
       )}
-      <Field as={TextRow} {...row('company')} autoCapitalize="words" />
-      <Field as={PersonRow} {...row('escort_id')} none="No escort" />
-      <Field as={PickerRow} {...listRow('feature_id', 'features')} none="None" />
+      <Field as={CompanyField} row {...row('company')} />
+      <EscortRow form={form} original={original} />
+      <ListRow form={form} name="feature_id" original={original} none="None" />
       <Field
         as={TextField}
         form={form}

@@ -1,31 +1,56 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { isReadOnly } from '#rules/project';
+import { planSeries } from '#rules/series';
 import { Banner, FailureBanner } from '@/components/Banner';
-import { Button } from '@/components/Button';
 import { useLeaveGuard } from '@/components/form/useLeaveGuard';
 import { useSubmit } from '@/components/form/useSubmit';
 import { Page } from '@/components/shell/Page';
 import { TaskScreen } from '@/components/shell/TaskScreen';
+import { useSaveAndApprove } from '@/features/approvals/useSaveAndApprove';
+import { useSite } from '@/features/setup/site';
 import { useProject } from '@/store/project';
+import { DraftNotice } from './DraftNotice';
 import { requestResolver } from './formValues';
-import { ReapprovalNote } from './ReapprovalNote';
 import { RequestFields } from './RequestFields';
+import { SaveButtons } from './SaveButtons';
+import { useDraft } from './useDraft';
+import { useRecents } from './useRecents';
 
-/** The form for a new request or, given the `original`, an edit. `onSave` gives the request, which `onSaved` then gets. */
-export function RequestForm({ title, action, backTo, defaultValues, original, onSave, onSaved }) {
+/**
+ * The form for a new request or, given the `original`, an edit. `opening` is what it starts from, as in openings.js.
+ * `onSave` gets the fields and, for a repeat, each date's span. It gives the request, which `onSaved` then gets.
+ */
+export function RequestForm({ title, action, backTo, opening, original, onSave, onSaved }) {
   const project = useProject();
   // What was typed is read in the zone and the units that it was typed in.
-  const [resolver] = useState(() => requestResolver(project, original));
-  const form = useForm({ resolver, defaultValues });
-  const markSaved = useLeaveGuard(form.formState.isDirty);
+  const [{ typedIn, values: defaults, origin, note, likelyDates }] = useState({ ...opening, typedIn: project });
+  const form = useForm({ resolver: requestResolver(typedIn, original), context: useSite(), defaultValues: defaults });
+  const { isDirty, errors } = form.formState;
+  const draft = useDraft(form, { defaults, original, origin, units: typedIn.units });
+  const markSaved = useLeaveGuard(isDirty, draft.finish);
+  const [, addRecent] = useRecents();
+  const { saveAndApprove, dialog } = useSaveAndApprove();
+  const way = useRef(null);
   const lock = isReadOnly(project) && { key: project.archived ? 'archived' : 'plan_expired' };
 
   const { submit, failure, busy } = useSubmit(form, async (fields) => {
-    const request = await onSave(fields);
+    const values = form.getValues();
+    const spans = values.repeat && planSeries(values, values.repeat, typedIn.time_zone).booked;
+    const request = await (way.current === 'approve'
+      ? saveAndApprove(original ?? null, fields)
+      : onSave(fields, spans));
+    await draft.finish();
+    if (!original) addRecent(request);
     markSaved();
     onSaved(request);
   });
+
+  function save(chosenWay) {
+    if (way.current) return;
+    way.current = chosenWay;
+    submit().finally(() => (way.current = null));
+  }
 
   return (
     <TaskScreen
@@ -34,18 +59,25 @@ export function RequestForm({ title, action, backTo, defaultValues, original, on
       backTo={backTo}
       footer={
         <>
-          {Object.keys(form.formState.errors).length > 0 && (
-            <Banner kind="danger" text="Check what is marked in red above." />
-          )}
+          {Object.keys(errors).length > 0 && <Banner kind="danger" text="Check what is marked in red above." />}
           <FailureBanner error={lock || failure} />
-          {original && <ReapprovalNote form={form} original={original} />}
-          <Button main label={action} busy={busy} disabled={Boolean(lock)} onPress={submit} />
+          <SaveButtons
+            form={form}
+            original={original}
+            label={action}
+            busy={busy && way.current}
+            disabled={Boolean(lock)}
+            onSave={save}
+          />
         </>
       }
     >
       <Page flush>
-        <RequestFields form={form} original={original} />
+        <DraftNotice draft={draft} typed={isDirty} />
+        {note && !draft.resumed && <Banner text={note} className="mx-4 mt-4" />}
+        <RequestFields form={form} original={original} units={typedIn.units} likelyDates={likelyDates} />
       </Page>
+      {dialog}
     </TaskScreen>
   );
 }

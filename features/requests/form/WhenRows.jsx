@@ -7,7 +7,7 @@ import { TimeRow } from '@/components/form/TimeRow';
 import { formatDate } from '@/utils/format';
 
 /** The rows for a form's `date`, `start` and `end`. With `keepLength`, the end follows the start. */
-export function WhenRows({ form, labels = ['Date', 'Start', 'End'], keepLength = true }) {
+export function WhenRows({ form, labels = ['Date', 'Start', 'End'], keepLength = true, underDate }) {
   const [date, start, end] = useWatch({ control: form.control, name: ['date', 'start', 'end'] });
   const { isSubmitted } = useFormState({ control: form.control });
   const nextDay = isDate(date) && endsNextDay({ start, end });
@@ -25,6 +25,7 @@ export function WhenRows({ form, labels = ['Date', 'Start', 'End'], keepLength =
   return (
     <>
       <Field as={DateRow} form={form} name="date" label={labels[0]} onChanged={recheck} />
+      {underDate}
       <Field as={TimeRow} form={form} name="start" label={labels[1]} onChanged={moveEnd} />
       <Field
         as={TimeRow}

@@ -10,7 +10,7 @@ import { nameOfRequest } from '../requestWrites';
 import { useRequestWrites } from '../useRequestWrites';
 
 /** What a move does to a booking's status, where Undo could not put that back. */
-export const COST_OF_MOVING = {
+const COST_OF_MOVING = {
   approved: 'It is approved. Moving it sends it back to pending.',
   rejected: 'It was rejected. Moving it sends it for approval again.',
 };
@@ -21,8 +21,8 @@ const onlyIn = (request, other) => resourcesOf(request).filter((id) => !resource
 
 /**
  * Gives `move(request, slot)`, where `slot` has any of starts_at, ends_at, gate_id and equipment_ids.
- * It asks first when that changes the status, unless the person was `warned` already, offers Undo otherwise,
- * and shows its own failures. It resolves to the request as it now shows, or to null if it was not moved.
+ * It asks first when that changes the status, offers Undo otherwise, and shows its own failures.
+ * It resolves to the request as it now shows, or to null if it was not moved.
  */
 export function useMove() {
   const zone = useProject().time_zone;
@@ -37,7 +37,7 @@ export function useMove() {
     return { label: 'Undo', onPress: async () => (await save(moved, before)) && toast('Moved back.') };
   }
 
-  return async function move(request, slot, { warned = false } = {}) {
+  return async function move(request, slot) {
     const changes = changedFields(request, slot);
     if (Object.keys(changes).length === 0) return request;
     const wanted = { ...request, ...changes };
@@ -49,7 +49,7 @@ export function useMove() {
       formatSpan(wanted.starts_at, wanted.ends_at, zone),
       ...onlyIn(wanted, request).map(site.nameOf),
     );
-    if (cost && !warned) {
+    if (cost) {
       const question = { title: `Move ${nameOfRequest(request)}?`, text: `${where}\n\n${cost}` };
       if (!(await ask({ ...question, confirm: 'Move', cancel: 'Leave it' }))) return null;
     }
