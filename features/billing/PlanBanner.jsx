@@ -3,6 +3,7 @@ import { Icon } from '@/components/Icon';
 import { ask } from '@/components/Prompts';
 import { Text } from '@/components/Text';
 import { Touch } from '@/components/Touch';
+import { ArchivedBanner } from '@/features/setup/ArchivedBanner';
 import { useMember } from '@/features/team/people';
 import { useProject } from '@/store/project';
 import { useUser } from '@/store/UserScope';
@@ -66,5 +67,5 @@ function Line({ project }) {
 export function PlanBanner() {
   const project = useProject();
   const ending = project.plan === 'trial' && project.role === 'admin' && project.trial_days_left <= FIRST_WARNING_DAYS;
-  return project.plan === 'expired' || (ending && !project.archived) ? <Line project={project} /> : null;
+  return project.plan === 'expired' || (ending && !project.archived) ? <Line project={project} /> : <ArchivedBanner />;
 }
