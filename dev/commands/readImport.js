@@ -22,7 +22,12 @@ const PRINTED_NAMES = {
 function argumentsOf(args) {
   try {
     const { positionals, values } = parseArgs({ args, options: OPTIONS, allowPositionals: true });
-    return { kind: positionals[0], file: positionals[1], zone: values.zone, answers: { ...JSON.parse(values.answers) } };
+    return {
+      kind: positionals[0],
+      file: positionals[1],
+      zone: values.zone,
+      answers: { ...JSON.parse(values.answers) },
+    };
   } catch (error) {
     throw new ScriptError(`${error.message}\n${USAGE}`);
   }

@@ -29,7 +29,8 @@ export const withoutUnit = (text) =>
 /** Parts a cell into its `value` or its typed `digits`, and its `unit` if it names one. Null if it is no amount. */
 export function splitAmount(cell, measure) {
   if (cell.dated) return null;
-  if (cell.number !== undefined) return { value: cell.number, unit: unitIn(cell.text.replace(/^[\d.,]+/, ''), measure) };
+  if (cell.number !== undefined)
+    return { value: cell.number, unit: unitIn(cell.text.replace(/^[\d.,]+/, ''), measure) };
   const [, digits, rest] = /^([\d.,' ]*\d(?:e[+-]?\d+)?)\.? ?(.*)$/.exec(plain(cell.text).replaceAll('’', "'")) ?? [];
   if (!digits) return null;
   const unit = unitIn(rest, measure);

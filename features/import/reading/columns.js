@@ -40,7 +40,10 @@ export const COLUMNS = {
     weight: column('Weight', 'load weight, pick weight, gross weight, wt, mass', { measure: 'weight' }),
     mix_design: column('Mix', 'mix design, concrete mix, mix id, mix no'),
     volume: column('Volume', 'vol, concrete volume, pour volume', { measure: 'volume' }),
-    notes: column('Notes', 'note, comments, comment, remarks, instructions, special instructions, details, description'),
+    notes: column(
+      'Notes',
+      'note, comments, comment, remarks, instructions, special instructions, details, description',
+    ),
   },
   members: {
     email: column('Email', 'email address, work email, contact email, mail', required),
@@ -81,11 +84,13 @@ function namesOf(heading, measure) {
 /** For each field that a row of headings names, the index of its column. No column serves two fields. */
 export function matchColumns(kind, headings) {
   const known = {};
-  const namesFor = (measure) => (known[measure] ??= headings.map((heading) => (heading ? namesOf(heading, measure) : [])));
+  const namesFor = (measure) =>
+    (known[measure] ??= headings.map((heading) => (heading ? namesOf(heading, measure) : [])));
   const matched = {};
   for (const [field, { names, measure }] of Object.entries(COLUMNS[kind])) {
     const taken = Object.values(matched);
-    const columnNamed = (name) => namesFor(measure).findIndex((own, index) => own.includes(name) && !taken.includes(index));
+    const columnNamed = (name) =>
+      namesFor(measure).findIndex((own, index) => own.includes(name) && !taken.includes(index));
     const index = names.map(columnNamed).find((found) => found >= 0);
     if (index !== undefined) matched[field] = index;
   }

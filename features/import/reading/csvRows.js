@@ -16,7 +16,7 @@ function* linesOf(text, separator) {
   const boundaryFrom = (lastIndex) => Object.assign(boundary, { lastIndex }).exec(text);
   let line = { number: 1, texts: [] };
 
-  for (let at = 0; at <= text.length; ) {
+  for (let at = 0; at <= text.length;) {
     let end = boundaryFrom(at);
     let cell = text.slice(at, end.index);
     if (cell.trimStart().startsWith('"')) {

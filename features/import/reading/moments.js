@@ -2,7 +2,8 @@
 import { DAY_MINUTES, addDays, isDate, isoOf, timeOf, toSite } from '#rules/time';
 import { plain } from './words.js';
 
-const SERIAL_ZERO = '1899-12-30';
+/** Spreadsheets count their days from this one. */
+export const SERIAL_ZERO = '1899-12-30';
 const LAST_SERIAL = 2_958_465;
 const NOON = 12 * 60;
 const MONTHS = 'january february march april may june july august september october november december'.split(' ');

@@ -35,7 +35,9 @@ function readRow(kind, readRecord, { number: row, overflows }, record) {
   const typed = readRecord(record, report);
   const unread = overflows ? OVERFLOW : problems.join(' ');
   const { fields, reason } = unread ? { reason: unread } : checkRow(kind, typed);
-  return fields ? { row, fields, marks } : { row, reason, name: (typed.title || typed.name || typed.email)?.slice(0, 120) };
+  return fields
+    ? { row, fields, marks }
+    : { row, reason, name: (typed.title || typed.name || typed.email)?.slice(0, 120) };
 }
 
 /**

@@ -25,7 +25,8 @@ function listIn(cell) {
 function requests(file) {
   const typeOfAll = file.has('type') ? undefined : file.ask('type', REQUEST_TYPES);
   const typeOf = ({ type }) => typeOfAll ?? (type && choiceIn(type.text, 'type'));
-  const cellsOf = (type, field) => file.records.filter((record) => typeOf(record) === type).map((record) => record[field]);
+  const cellsOf = (type, field) =>
+    file.records.filter((record) => typeOf(record) === type).map((record) => record[field]);
   const readSpan = spanReader(file);
   const readAmount = amountReader(file, { weight: cellsOf('crane', 'weight'), volume: cellsOf('concrete', 'volume') });
 

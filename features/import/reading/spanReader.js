@@ -59,7 +59,8 @@ export function spanReader(file) {
     function partOf(field, part, name = FIELDS[field]) {
       const moment = when[field];
       if (!moment) return report.problem(`The ${name} is missing.`);
-      if (part !== 'day') return moment[part] ?? report.problem(`The ${name} ${quoted(moment)} is not a time, like 7:30.`);
+      if (part !== 'day')
+        return moment[part] ?? report.problem(`The ${name} ${quoted(moment)} is not a time, like 7:30.`);
       const date = moment.day && dateOf(moment.day, calendar);
       return date ?? report.problem(`The ${name} ${quoted(moment)} is not a day from 2000 to 2099, like 2030-03-15.`);
     }
@@ -79,7 +80,9 @@ export function spanReader(file) {
       const minutes = isBlank(record.duration) ? usualMinutes : readDuration(record.duration, durationUnit);
       if (minutes === undefined) return partOf('end', 'time');
       if (!(minutes > 0 && minutes <= LONGEST_HOURS * 60)) {
-        return report.problem(`The duration ${quoted(record.duration)} is not a length of up to ${LONGEST_HOURS} hours.`);
+        return report.problem(
+          `The duration ${quoted(record.duration)} is not a length of up to ${LONGEST_HOURS} hours.`,
+        );
       }
       const from = date && start && (keep.starts_at ?? fromSite(date, start, zone));
       if (!from) return start;

@@ -1,0 +1,2 @@
+export const pickedSize = (picked) => picked.file.size;
+export const pickedBytes = async (picked) => new Uint8Array(await picked.file.arrayBuffer());
