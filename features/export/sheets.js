@@ -106,7 +106,7 @@ export function sheetsFor(project, names) {
     features: sheet('Features', plain('Code', 14, 'code'), plain('Name', 44, 'name'), inService),
     closures: sheet(
       'Closures',
-      column('Closed', 24, ({ gate_id, equipment_id }) => words.name(gate_id ?? equipment_id)),
+      column('Closed', 24, ({ gate_id, equipment_id }) => words.name(gate_id ?? equipment_id) ?? 'Whole site'),
       zoned('From', 'starts_at'),
       moment('Until', 'ends_at'),
       plain('Reason', 40, 'reason'),

@@ -1,4 +1,5 @@
-import { Refusal, Unreachable } from '#rules/failures';
+import { Refusal } from '#rules/failures';
+import { loadJsZip } from '@/utils/fileLibraries';
 import { createFile } from './deviceFiles';
 import { nextTurn } from './nextTurn';
 
@@ -54,7 +55,7 @@ const notStored = (error) => Promise.reject(new Refusal(507, 'not_stored', {}, e
  * @returns {Promise<{ name: string, size: number, handOver: () => Promise<void> }>}
  */
 export async function writeZip({ name, mimeType, entries }, { checkCancelled, onProgress }) {
-  const { default: JSZip } = await import('jszip').catch((error) => Promise.reject(new Unreachable(error)));
+  const JSZip = await loadJsZip();
   const zip = new JSZip();
   for (const { path, bytes, packed } of entries) {
     zip.file(path, bytes, { compression: packed ? 'STORE' : 'DEFLATE', createFolders: false });

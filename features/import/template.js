@@ -1,8 +1,8 @@
-import { Unreachable } from '#rules/failures';
 import { MOST_ROWS } from '#rules/importRows';
 import { EQUIPMENT_KIND_LABELS, ROLE_LABELS, TYPE_LABELS } from '@/constants/labels';
 import { XLSX_TYPE } from '@/features/export/fileNames';
 import { labelOf } from '@/features/setup/site';
+import { loadXlsx } from '@/utils/fileLibraries';
 import { zoneCity } from '@/utils/format';
 import { COLUMNS, GUIDE_SHEET } from './reading/columns';
 
@@ -40,7 +40,7 @@ function guideColumns(kind, project, site) {
 
 /** A workbook to fill in, as shareFile takes it. */
 export async function templateFile(kind, project, site) {
-  const { utils, write } = await import('xlsx').catch((error) => Promise.reject(new Unreachable(error)));
+  const { utils, write } = await loadXlsx();
   const columns = Object.entries(COLUMNS[kind]).filter(([, { extra }]) => !extra);
   const headingOf = ([, { heading, measure }]) =>
     measure ? `${heading} (${ASCII_UNITS[project.units][measure]})` : heading;

@@ -1,5 +1,6 @@
-import { Refusal, Unreachable } from '#rules/failures';
+import { Refusal } from '#rules/failures';
 import { MOST_ROWS } from '#rules/importRows';
+import { loadJsZip, loadXlsx } from '../../../utils/fileLibraries.js';
 import { csvRows } from './csvRows.js';
 import { unpackedSize } from './unpackedSize.js';
 
@@ -89,9 +90,7 @@ async function sheetsOf(bytes) {
   const startsWith = (mark) => mark.every((byte, index) => bytes[index] === byte);
   if (!startsWith(ZIP_MARK) && !startsWith(COMPOUND_MARK)) return textSheets(bytes);
 
-  const libraries = await Promise.all([import('xlsx'), import('jszip')]).catch((error) => {
-    throw new Unreachable(error);
-  });
+  const libraries = await Promise.all([loadXlsx(), loadJsZip()]);
   return workbookSheets(bytes, startsWith(ZIP_MARK), libraries).catch((error) => {
     if (error instanceof Refusal) throw error;
     // Neither library gives its errors a code.

@@ -1,7 +1,9 @@
 import { checkRow } from '#rules/importRows';
+import { splitAmount } from './amounts.js';
 import { COLUMNS, GUIDE_SHEET, matchColumns } from './columns.js';
 import { ROW_READERS } from './rowReaders.js';
 import { findHeader, firstFullRow, tableAt } from './table.js';
+import { isBlank } from './words.js';
 
 const OVERFLOW = 'This row has more cells than there are headings. Put quotes around text that holds the separator.';
 
@@ -27,6 +29,15 @@ function chooseTable(kind, sheets, ask) {
   const { number, cells } = sheet.rows[first];
   const headed = ask('headed', [true, false], { row: number, sample: cells.find(Boolean).text });
   return headed === undefined ? undefined : tableAt(kind, sheet, headed ? first : 0, { headed });
+}
+
+/** A column headed Load holds either what is lifted or how much it weighs, and only its cells tell which. */
+function usualMatches(kind, { headings, rows }) {
+  const matched = matchColumns(kind, headings);
+  const { load_description: load, ...others } = matched;
+  const loads = rows.map(({ cells }) => cells[load]).filter((cell) => !isBlank(cell));
+  const weights = loads.filter((cell) => splitAmount(cell, 'weight'));
+  return weights.length > loads.length / 2 && !('weight' in matched) ? { ...others, weight: load } : matched;
 }
 
 function readRow(kind, readRecord, { number: row, overflows }, record) {
@@ -65,7 +76,7 @@ export function readImport(kind, sheets, zone, answers = {}) {
   const table = chooseTable(kind, sheets, ask);
   if (!table) return { questions, rows: [], errors: [] };
   const { headings, rows, passedOver } = table;
-  const matched = { ...matchColumns(kind, headings), ...answers.columns };
+  const matched = { ...usualMatches(kind, table), ...answers.columns };
   const places = Object.entries(matched);
   const file = {
     zone,
