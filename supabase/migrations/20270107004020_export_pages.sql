@@ -81,8 +81,6 @@ begin
     json_build_object('number', page[size] -> 'number', 'at', page[size] -> 'at', 'id', page[size] -> 'id')) end);
 end $$;
 
-create index on public.comments (project_id, at, id);
-create index on public.photos (project_id, at, id);
 
 revoke execute on function public.export_counts, public.export_page from public;
 grant execute on function public.export_counts, public.export_page to authenticated;
