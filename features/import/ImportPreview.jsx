@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
 import { FlatList, View } from 'react-native';
+import { Refusal } from '#rules/failures';
 import { Banner, FailureBanner } from '@/components/Banner';
 import { Button, IconButton } from '@/components/Button';
 import { RowGroup } from '@/components/Card';
@@ -61,26 +62,17 @@ export function ImportPreview({ kind, file, backTo, picking, onRestart, onSaved 
   const open = reading.questions.find(({ answer }) => answer === undefined);
   const readable = !open && !reading.refusal;
   const saving = useConfirmImport();
-  const check = useImportCheck({
-    kind,
-    file,
-    answers,
-    reading,
-    enabled: readable && (saving.isIdle || saving.isError),
-  });
+  // After a lost answer the same job is confirmed again. Only after a refusal are the rows checked afresh.
+  const enabled = ({ state }) => readable && (!state.data || saving.isIdle || saving.error instanceof Refusal);
+  const check = useImportCheck({ kind, file, answers, reading, enabled });
 
   const lines = useMemo(() => check.data && verdictsOf(reading, check.data), [reading, check.data]);
   const only = lines?.[wanted]?.length ? wanted : null;
   const shown = useMemo(() => lines?.[only] ?? Object.values(lines ?? {}).flat(), [lines, only]);
   const valid = lines?.ready.length ?? 0;
 
-  function confirm() {
-    // After a lost answer the same job is confirmed again. After a refusal the rows are checked afresh.
-    saving.mutate(check.data.job, {
-      onSuccess: onSaved,
-      onError: ({ key }) => key !== 'unreachable' && check.refetch(),
-    });
-  }
+  const checkAfresh = (error) => error instanceof Refusal && check.refetch();
+  const confirm = () => saving.mutate(check.data.job, { onSuccess: onSaved, onError: checkAfresh });
 
   const header = (
     <View className="gap-3">

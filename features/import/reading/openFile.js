@@ -67,7 +67,7 @@ function rowsOf(book, name, { SSF }) {
   return filled.filter(Boolean);
 }
 
-async function workbookSheets(bytes, zipped, [XLSX, { default: JSZip }]) {
+async function workbookSheets(bytes, zipped, [XLSX, JSZip]) {
   const most = LARGEST_UNPACKED_MB * MEGABYTE;
   const size = zipped ? await unpackedSize(bytes, most, JSZip) : bytes.length;
   if (size > most) throw new Refusal(413, 'file_unpacks_too_large', { megabytes: LARGEST_UNPACKED_MB });
