@@ -1,10 +1,18 @@
 import { Refusal } from '../_shared/rules/failures.js';
 import { serve } from '../_shared/serve.js';
 import { serviceApi } from '../_shared/serviceApi.js';
+import { dropOldNotices, makeNotices, sendPushes } from './notices.js';
 import { reviewPlans } from './plans.js';
 import { sweepStoredFiles } from './storedFiles.js';
 
-const JOBS = { plans: reviewPlans, files: sweepStoredFiles };
+// In this order, because plans add events, and events become pushes.
+const JOBS = {
+  plans: reviewPlans,
+  notices: makeNotices,
+  pushes: sendPushes,
+  oldNotices: dropOldNotices,
+  files: sweepStoredFiles,
+};
 
 // Digests are compared, so that the time taken says nothing about the secret.
 const digestOf = async (text) =>
@@ -16,15 +24,18 @@ async function checkCaller(call) {
   if (!secret || (await digestOf(given)) !== (await digestOf(secret))) throw new Refusal(401, 'signed_out');
 }
 
+// Answers whether work is left for the next run, and which jobs failed. One job's failure stops no other.
 serve(async (call) => {
   await checkCaller(call);
   const api = serviceApi();
-  const failed = [];
+  const run = { more: false, failed: [] };
   for (const [name, job] of Object.entries(JOBS)) {
-    await job(api).catch((error) => {
-      console.error(name, error);
-      failed.push(name);
-    });
+    try {
+      if ((await job(api))?.more) run.more = true;
+    } catch (error) {
+      console.error(`The job "${name}" failed.`, error);
+      run.failed.push(name);
+    }
   }
-  return { more: false, failed };
+  return run;
 });

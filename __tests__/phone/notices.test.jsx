@@ -1,0 +1,52 @@
+import { act, waitFor } from '@testing-library/react-native';
+import { phone, setNotificationChannelAsync, unregisterForNotificationsAsync } from 'expo-notifications';
+import { Platform } from 'react-native';
+import { sql } from '@/dev/stack/database';
+import { deviceAt, newDevice } from '@/dev/stack/pushes';
+import { runSchedule } from '@/dev/stack/scheduledRun';
+import { newSite } from '@/dev/stack/sites';
+import { openApp, pickClock, screen, tap } from '@/dev/testing/phone';
+
+const holders = () => sql('select user_id, platform from private.push_tokens where token = $1', [phone.token]);
+
+test('an admin turns push on, hears of a booking, reads it, sets the digest and signs out', async () => {
+  const site = await newSite();
+  await openApp(site.admin, site.path('inbox'));
+  await screen.findByText('No notices yet');
+  await waitFor(async () => expect(await holders()).toEqual([{ user_id: site.admin.id, platform: Platform.OS }]));
+  expect(setNotificationChannelAsync.mock.calls.length > 0).toBe(Platform.OS === 'android');
+
+  await site.book().then(runSchedule);
+  const [push] = await deviceAt(phone.token).received();
+  act(() => phone.receive(push));
+  await screen.findByText('#1 Drywall, level 4');
+  expect(phone.permission.granted).toBe(false);
+  await tap('Turn on');
+  await tap('Mark all read');
+  await screen.findByText('Nothing unread');
+  expect(phone.permission.granted).toBe(true);
+
+  await tap('Notification settings');
+  await tap('Operator notices', 'switch');
+  await pickClock('Send at', '06:30');
+  const saved = () => site.admin.run((db) => db.from('notification_prefs').select());
+  await waitFor(async () => expect(await saved()).toMatchObject([{ operator: false, digest_time: '06:30' }]));
+
+  await tap('Back');
+  await tap('More', 'link');
+  await tap('Profile');
+  await tap('Sign out');
+  await screen.findByLabelText('Work e-mail');
+  expect(await holders()).toEqual([]);
+  expect(unregisterForNotificationsAsync).toHaveBeenCalledTimes(1);
+});
+
+test('a tap that started the app opens Approvals, and is then forgotten', async () => {
+  const site = await newSite();
+  const device = await newDevice(site.admin);
+  await site.book().then(runSchedule);
+  phone.tap((await device.received())[0]);
+  await openApp(site.admin, '/');
+  expect(await screen.findByRole('heading', { name: 'Approvals' })).toBeOnTheScreen();
+  expect(phone.lastResponse).toBeNull();
+});

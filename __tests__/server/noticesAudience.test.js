@@ -1,0 +1,193 @@
+import { mentionOf } from '#rules/comment';
+import { addDays } from '#rules/time';
+import { sql } from '@/dev/stack/database';
+import { newPerson } from '@/dev/stack/people';
+import { endTrial, setTrialHours } from '@/dev/stack/plans';
+import { runSchedule } from '@/dev/stack/scheduledRun';
+import { decide, edit, newSite, operationOn } from '@/dev/stack/sites';
+import { comment } from '@/dev/stack/talk';
+import { follow, inboxOf, listenAs, makeOperator, recover, whileNoRunComes } from '@/dev/testing/listening';
+
+test('a bulk approval is one notice for each person, of the requests that concern them', async () => {
+  const site = await newSite();
+  const creator = await listenAs(site, site.member);
+  const operator = await listenAs(site, await site.addMember('Priya Nair'));
+  const escort = await listenAs(site, await site.addMember('Luis Romero'));
+  const watcher = await listenAs(site, await site.addMember('Owen Pratt'), { realtime: 'all' });
+  await makeOperator(site, operator, site.crane);
+  const parts = [{ equipment_ids: [site.crane] }, { escort_id: escort.id }, { escort_id: operator.id }];
+  const requests = [];
+  for (let day = 0; day < 11; day += 1) {
+    requests.push(await site.book({ title: 'Steel', date: addDays('2031-06-10', day), ...parts[day] }));
+  }
+  await follow(creator, requests[10], false);
+  await runSchedule();
+  await Promise.all([operator, escort, watcher].map((person) => person.news()));
+
+  const seen = requests.map(({ id, updated_at }) => ({ request_id: id, seen: updated_at }));
+  await site.admin.rpc('approve_clear', { project_id: site.project.id, requests: seen });
+  await runSchedule();
+  expect((await creator.news()).pushes).toMatchObject([
+    { title: 'Approved: 10 bookings', body: expect.stringContaining('and 2 more, the last on Thu, Jun 19') },
+  ]);
+  expect((await operator.news()).pushes).toMatchObject([
+    {
+      body: 'Tue, Jun 10, 9:00 AM · Steel · Crane 1\nThu, Jun 12, 9:00 AM · Steel\nApproved by Dana Ortiz',
+      data: { opens: 'day', date: '2031-06-10' },
+    },
+  ]);
+  expect((await escort.news()).titles).toEqual(['Approved: #2 Steel']);
+  expect((await watcher.news()).titles).toEqual(['Approved: 11 bookings']);
+});
+
+test('someone with many parts in a request hears once, if any of their switches is on', async () => {
+  const site = await newSite();
+  const busy = await listenAs(site, await site.addMember('Marcus Webb', { role: 'admin' }), {
+    realtime: 'all',
+    decisions: false,
+  });
+  await makeOperator(site, busy, site.crane);
+  const request = await site.book({ escort_id: busy.id, equipment_ids: [site.crane] });
+  await runSchedule();
+  await site.approve(request).then(runSchedule);
+  const { kinds, pushes } = await busy.news();
+  expect(kinds).toEqual(['named_escort', 'approved']);
+  expect(pushes).toHaveLength(2);
+});
+
+test('events that waited for the run are each told as they were, and ask no approval for what is decided', async () => {
+  const site = await newSite();
+  const second = await site.addMember('Marcus Webb', { role: 'admin' });
+  const escort = await site.addMember('Luis Romero');
+  await whileNoRunComes(async () => {
+    const approved = await site.approve(await site.book({ gate_id: site.gateA }));
+    const moved = await edit(site.admin, approved, { gate_id: site.gateB, escort_id: escort.id });
+    await decide(site.admin, await site.approve(moved), 'assign', { assignee_id: second.id });
+  });
+  await runSchedule();
+  const told = async (person) =>
+    (await inboxOf(person))
+      .filter(({ kind }) => kind !== 'digest')
+      .map(({ kind, requests }) => `${kind} at ${requests[0].places}`)
+      .reverse();
+  expect(await told(site.member)).toEqual([
+    'approved at Gate A',
+    'moved at Gate B',
+    'approved at Gate B',
+    'assigned at Gate B',
+  ]);
+  expect(await told(escort)).toEqual(['named_escort at Gate B', 'approved at Gate B', 'assigned at Gate B']);
+  expect(await told(second)).toEqual(['assigned_to_you at Gate B']);
+});
+
+test('a muted request is silent, even for an admin who follows everything, but a mention gets through', async () => {
+  const site = await newSite();
+  const admin = await listenAs(site, site.admin, { realtime: 'all' });
+  const request = await site.book({ escort_id: admin.id });
+  await runSchedule().then(admin.news);
+  await follow(admin, request, false);
+
+  await edit(site.member, request, { gate_id: site.gateB });
+  await comment(site.member, request, 'Running late');
+  await comment(site.member, request, `${mentionOf(admin.id)} is the gate open?`);
+  await comment(site.member, request, 'Never mind');
+  await runSchedule();
+  expect(await admin.news()).toMatchObject({
+    kinds: ['mentioned'],
+    pushes: [{ body: expect.stringMatching(/Gate B\nSam Keller: @Dana Ortiz is the gate open\?$/) }],
+  });
+});
+
+test('an edit tells only the people whom it adds, and a deleted comment leaves no words behind', async () => {
+  const site = await newSite();
+  const creator = await listenAs(site, site.member);
+  const added = await listenAs(site, await site.addMember('Luis Romero'));
+  const request = await site.book();
+  const { id: comment_id } = await comment(site.admin, request, 'The code is 4471');
+  await runSchedule();
+  await added.device.set('down');
+  await site.admin.rpc('edit_comment', { ...operationOn(request), comment_id, body: `${mentionOf(added.id)} 4471` });
+  await runSchedule();
+  await site.admin.rpc('delete_comment', { ...operationOn(request), comment_id });
+  await recover(added.device).then(runSchedule);
+
+  const [toCreator, toAdded] = [await creator.news(), await added.news()];
+  expect([toCreator.kinds, toAdded.kinds, toAdded.pushes]).toEqual([['commented'], ['mentioned'], []]);
+  for (const notice of [...toCreator.notices, ...toAdded.notices]) expect(notice).not.toHaveProperty('comment');
+});
+
+test('admins hear who asks to join, and that name goes with a deleted account', async () => {
+  const site = await newSite();
+  const [admin, member] = [await listenAs(site, site.admin), await listenAs(site, site.member, { realtime: 'all' })];
+  const asker = await newPerson('Jo Marsh');
+  const code = await admin.rpc('renew_join_code', { project_id: site.project.id });
+  await asker.rpc('ask_to_join', { code, company: 'Redline Fire' }).then(runSchedule);
+  expect((await admin.news()).pushes).toMatchObject([
+    { title: 'Asks to join: Jo Marsh · Redline Fire', data: { opens: 'join-requests' } },
+  ]);
+  expect([await inboxOf(member), await inboxOf(asker)]).toEqual([[], []]);
+
+  await asker.rpc('delete_my_account');
+  expect(JSON.stringify(await inboxOf(admin))).not.toContain('Marsh');
+});
+
+test('the owner and admins hear of the trial’s end whatever their switches, and members do not', async () => {
+  const site = await newSite();
+  const owner = await listenAs(site, site.admin, { realtime: 'none', decisions: false });
+  const admin = await listenAs(site, await site.addMember('Marcus Webb', { role: 'admin' }));
+  const member = await listenAs(site, site.member, { realtime: 'all' });
+  await setTrialHours(owner, 60).then(runSchedule);
+  await endTrial(owner).then(runSchedule);
+  for (const person of [owner, admin]) {
+    expect((await person.news()).titles).toEqual([
+      'Trial ending: 3 days left',
+      'Plan ended: Riverside Tower is read-only',
+    ]);
+  }
+  expect(await inboxOf(member)).toEqual([]);
+});
+
+test('a removed person’s notices end at once, and an archived project is silent', async () => {
+  const site = await newSite();
+  const [admin, member] = [await listenAs(site, site.admin), await listenAs(site, site.member)];
+  const devices = [admin.device, member.device];
+  await Promise.all(devices.map((device) => device.set('down')));
+  const request = await site.approve(await site.book({ date: '2031-06-10', equipment_ids: [site.crane] }));
+  await site.book().then(runSchedule);
+  expect(await member.rpc('count_unread_notices')).toBe(1);
+
+  const project_id = site.project.id;
+  await admin.rpc('remove_member', { project_id, user_id: member.id });
+  expect([await inboxOf(member), await member.rpc('count_unread_notices')]).toEqual([[], 0]);
+  await comment(admin, request, 'Who has this now?');
+  await recover(member.device).then(runSchedule);
+  expect(await member.news()).toMatchObject({ notices: [], pushes: [] });
+
+  const latecomer = await site.addMember('Ada Brooks');
+  await whileNoRunComes(async () => {
+    await site.book({}, latecomer);
+    await admin.rpc('set_archived', { project_id, archived: true });
+  });
+  await recover(admin.device).then(runSchedule);
+  expect(await admin.news()).toMatchObject({ kinds: ['needs_approval'], pushes: [] });
+  const due = await sql(
+    `select from private.due_digests('2031-06-09T20:00Z') where project_id = $1
+     union all select from private.due_reminders('2031-06-10T12:30Z') where project_id = $1`,
+    [project_id],
+  );
+  expect(due).toEqual([]);
+});
+
+test('an event that cannot be told is set aside, and holds up no other', async () => {
+  const site = await newSite();
+  const { id, project_id } = await site.book();
+  await sql(
+    `insert into public.events (project_id, request_id, kind, details) values ($1, $2, 'mentioned', '{"mentions": 7}')`,
+    [project_id, id],
+  );
+  await site.book().then(runSchedule);
+  expect(await inboxOf(site.admin)).toHaveLength(2);
+  expect(await sql('delete from private.untold_events where project_id = $1 returning 1', [project_id])).toHaveLength(
+    1,
+  );
+});

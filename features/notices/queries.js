@@ -1,0 +1,35 @@
+import { useInfiniteQuery, useMutation, useQueryClient } from '@tanstack/react-query';
+import { useCallback } from 'react';
+import { personKey, personQuery } from '@/store/queries';
+import { api } from '@/utils/supabase';
+
+const PAGE = 30;
+
+export function useNotices() {
+  return useInfiniteQuery(
+    personQuery(['notices', 'list'], {
+      queryFn: ({ pageParam }) => api.rpc('list_notices', { before: pageParam }),
+      initialPageParam: null,
+      getNextPageParam: (page) => (page.length === PAGE ? page.at(-1).id : undefined),
+      select: allPages,
+      // Only the count is on the timer. The inbox reads the list again when that moves.
+      refetchInterval: false,
+    }),
+  );
+}
+
+const allPages = ({ pages }) => pages.flat();
+
+export function useRefreshNotices() {
+  const queryClient = useQueryClient();
+  return useCallback(
+    (options) => queryClient.invalidateQueries({ queryKey: personKey('notices') }, options),
+    [queryClient],
+  );
+}
+
+/** Takes the ids `{ first, last }`. Without `first` it marks everything up to `last`. */
+export function useMarkRead() {
+  const refresh = useRefreshNotices();
+  return useMutation({ mutationFn: (range) => api.rpc('mark_notices_read', range), onSuccess: () => refresh() });
+}
