@@ -1,30 +1,19 @@
-import { View } from 'react-native';
-import { toSite } from '#rules/time';
-import { Icon } from '@/components/Icon';
-import { Text } from '@/components/Text';
+import { memo } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
 import { useTheme } from '@/components/theme';
-import { Touch } from '@/components/Touch';
-import { TypeIcon } from '@/components/TypeIcon';
-import { STATUS_ICONS, STATUS_LABELS, TYPE_LABELS } from '@/constants/labels';
-import { formatHours, formatShortTime } from '@/utils/format';
-
-const LINE = 16;
-
-/** Approved is solid, pending is dashed and the rest are a tint. */
-function lookOf(request, colors) {
-  const { solid, tint } = colors.type[request.type];
-  if (request.status === 'approved') return { ink: colors.onSolid, backgroundColor: solid, borderColor: solid };
-  if (request.status === 'pending')
-    return { ink: solid, backgroundColor: colors.card, borderColor: solid, borderStyle: 'dashed' };
-  return { ink: solid, backgroundColor: tint, borderColor: tint };
-}
+import { STATUS_LABELS, TYPE_LABELS } from '@/constants/labels';
+import { countOf, formatHours } from '@/utils/format';
+import { BlockFace, boxOf } from './BlockFace';
 
 /** What a screen reader says for a request on the calendar. */
-export function spokenRequest(request, zone, inConflict) {
+export function spokenRequest(request, zone, inConflict, { marks = [], unread, day } = {}) {
   return [
     request.title,
     TYPE_LABELS[request.type],
+    day,
     formatHours(request.starts_at, request.ends_at, zone),
+    ...marks.map((mark) => mark.label),
+    unread > 0 && countOf(unread, 'new comment'),
     STATUS_LABELS[request.status],
     inConflict && 'conflict',
     request.unsent && 'waiting to sync',
@@ -33,33 +22,29 @@ export function spokenRequest(request, zone, inConflict) {
     .join(', ');
 }
 
-export function RequestBlock({ request, zone, frame, inConflict, onOpen }) {
-  const { ink, ...look } = lookOf(request, useTheme().colors);
-  const lines = Math.floor((frame.height - 8) / LINE) - 1;
-  const lettering = { size: 'caption', tone: ink, allowFontScaling: false };
+export const RequestBlock = memo(function RequestBlock({ zone, top, left, selected, onOpen, ...face }) {
+  const { colors } = useTheme();
+  const { request, width, height, inConflict } = face;
+  const box = [boxOf(request, colors), styles.placed, { top, left, width, height }];
   return (
-    <Touch
-      aria-label={spokenRequest(request, zone, inConflict)}
+    <Pressable
+      role="button"
+      aria-label={spokenRequest(request, zone, inConflict, face)}
       onPress={() => onOpen(request)}
-      className="absolute overflow-hidden rounded-sm border-2 px-1 py-0.5"
-      style={[frame, look]}
+      cssInterop={false}
+      style={({ pressed }) => [
+        box,
+        selected && [styles.selected, { outlineColor: colors.brand }],
+        pressed && styles.pressed,
+      ]}
     >
-      <View className="flex-row items-center gap-1">
-        <TypeIcon type={request.type} size={14} color={ink} />
-        <Text {...lettering} numberOfLines={1} className="flex-1">
-          {formatShortTime(toSite(request.starts_at, zone).time)}
-        </Text>
-        {inConflict && <Icon name="warning" size={14} tone={ink} />}
-        <Icon name={request.unsent ? 'cloud-upload-outline' : STATUS_ICONS[request.status]} size={14} tone={ink} />
-      </View>
-      <Text {...lettering} weight="bold" numberOfLines={Math.min(lines, 2)}>
-        {request.title}
-      </Text>
-      {lines > 2 && request.company && (
-        <Text {...lettering} numberOfLines={1}>
-          {request.company}
-        </Text>
-      )}
-    </Touch>
+      <BlockFace {...face} />
+    </Pressable>
   );
-}
+});
+
+const styles = StyleSheet.create({
+  placed: { position: 'absolute' },
+  selected: { outlineWidth: 3, outlineStyle: 'solid', outlineOffset: 0, zIndex: 1 },
+  pressed: { opacity: 0.6 },
+});

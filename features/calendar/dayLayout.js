@@ -1,50 +1,63 @@
 import { resourcesOf } from '#rules/conflicts';
-import { DAY_MINUTES, minutesOf, toSite } from '#rules/time';
+import { DAY_MINUTES, minutesOf } from '#rules/time';
 
 export const NO_LANE = 'none';
 
 /** Shorter bookings are drawn this long, so that they can be read and tapped. */
 export const SHORTEST_DRAWN_MINUTES = 30;
 
-/** A lane for each gate and piece of equipment, and for whatever else these requests need to be seen. */
-export function lanesFor(site, requests) {
-  const inUse = new Set(requests.flatMap(laneIdsOf));
-  const lanes = [...site.gates, ...site.equipment]
-    .filter((item) => item.active || inUse.has(item.id))
-    .map((item) => ({ id: item.id, name: site.nameOf(item.id) }));
-  return inUse.has(NO_LANE) || lanes.length === 0 ? [...lanes, { id: NO_LANE, name: 'No gate or equipment' }] : lanes;
-}
+/** The gate or equipment that a closure closes, or nothing when it is the whole site. */
+export const closedIdOf = (closure) => closure.gate_id ?? closure.equipment_id;
 
-export const laneIdsOf = (request) => (resourcesOf(request).length ? resourcesOf(request) : [NO_LANE]);
-
-/** The part of a request that falls on a site day, in minutes on that day's clock. */
-export function minutesOn(request, date, zone) {
-  const [start, end] = [toSite(request.starts_at, zone), toSite(request.ends_at, zone)];
-  const from = Math.min(start.date < date ? 0 : start.minutes, DAY_MINUTES - SHORTEST_DRAWN_MINUTES);
-  return { from, to: Math.max(end.date > date ? DAY_MINUTES : end.minutes, from + SHORTEST_DRAWN_MINUTES) };
-}
-
-/** Puts overlapping spans side by side: each gets a `column`, out of its cluster's `columns`. */
-export function sideBySide(spans) {
-  const placed = [];
-  let cluster = [];
-  let columnEnds = [];
-  const closeCluster = () => {
-    placed.push(...cluster.map((span) => ({ ...span, columns: columnEnds.length })));
-    cluster = [];
-    columnEnds = [];
-  };
-
-  for (const span of [...spans].sort((a, b) => a.from - b.from || b.to - a.to)) {
-    if (columnEnds.every((end) => end <= span.from)) closeCluster();
-    const free = columnEnds.findIndex((end) => end <= span.from);
-    const column = free < 0 ? columnEnds.length : free;
-    columnEnds[column] = span.to;
-    cluster.push({ ...span, column });
+/**
+ * A day in lanes: one for each gate and piece of equipment in service, or only for those `chosen`,
+ * and one for whatever else its requests need to be seen.
+ */
+export function lanesOf(day, site, chosen = []) {
+  const lane = (kind, id, name) => [id, { id, kind, name, spans: [] }];
+  const lanes = new Map([
+    ...site.gates.map(({ id }) => lane('gate', id, site.nameOf(id))),
+    ...site.equipment.map(({ id }) => lane('equipment', id, site.nameOf(id))),
+    lane(NO_LANE, NO_LANE, 'No gate or equipment'),
+  ]);
+  for (const span of day.spans) {
+    // A request can reach this device just before the new gate that it names.
+    const ids = resourcesOf(span.request).filter((id) => lanes.has(id));
+    for (const id of ids.length ? ids : [NO_LANE]) lanes.get(id).spans.push(span);
   }
-  closeCluster();
-  return placed;
+
+  const isOffered = (id) => (chosen.length ? chosen.includes(id) : site.itemOf(id)?.active);
+  const shown = [...lanes.values()].filter(({ id, spans }) => spans.length > 0 || isOffered(id));
+  return (shown.length ? shown : [lanes.get(NO_LANE)]).map((each) => ({
+    ...each,
+    closed: day.closed.filter(({ closure }) => (closedIdOf(closure) ?? each.id) === each.id),
+  }));
 }
+
+/** Gathers spans that overlap into clusters, and gives each span the first `track` of its cluster that is free. */
+export function clustersOf(spans, shortest = SHORTEST_DRAWN_MINUTES, end = DAY_MINUTES) {
+  const drawn = spans.map((span) => {
+    const from = Math.min(span.from, end - shortest);
+    return { ...span, from, to: Math.max(span.to, from + shortest), track: 0 };
+  });
+
+  const clusters = [];
+  let trackEnds = [];
+  for (const span of drawn.sort((a, b) => a.from - b.from || b.to - a.to)) {
+    if (trackEnds.every((to) => to <= span.from)) {
+      clusters.push({ spans: [], tracks: 0 });
+      trackEnds = [];
+    }
+    const free = trackEnds.findIndex((to) => to <= span.from);
+    span.track = free < 0 ? trackEnds.length : free;
+    trackEnds[span.track] = span.to;
+    clusters.at(-1).spans.push(span);
+    clusters.at(-1).tracks = trackEnds.length;
+  }
+  return clusters;
+}
+
+export const mostTracksOf = (clusters) => Math.max(1, ...clusters.map((cluster) => cluster.tracks));
 
 /** The stretches of a day outside the work hours, which may be a night shift. */
 export function offHoursOf(project) {

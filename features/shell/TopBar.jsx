@@ -6,6 +6,7 @@ import { Text } from '@/components/Text';
 import { Touch } from '@/components/Touch';
 import { ROLE_LABELS } from '@/constants/labels';
 import { useProfile } from '@/features/account/queries';
+import { SearchButton } from '@/features/search/SearchButton';
 import { useProject } from '@/store/project';
 import { ProjectSwitch } from './ProjectSwitch';
 
@@ -17,6 +18,7 @@ export function TopBar() {
     <View role="banner" className="border-b border-line bg-card" style={{ paddingTop: insets.top }}>
       <View className="min-h-16 flex-row items-center justify-between gap-6 px-6">
         <ProjectSwitch />
+        <SearchButton />
         <Touch
           aria-label={`${name}. Profile`}
           onPress={() => router.push('/profile')}

@@ -1,0 +1,128 @@
+import { memo, useDeferredValue } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { DAY_MINUTES, timeOf } from '#rules/time';
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { Touch } from '@/components/Touch';
+import { marksOf } from '@/features/approvals/marks';
+import { useSite } from '@/features/setup/site';
+import { formatTime } from '@/utils/format';
+import { Hatch, closedHours, closedWords } from '../Closed';
+import { RequestBlock } from '../RequestBlock';
+import { UNKNOWN_WORDS } from '../UnknownDays';
+import { minutesAt, yOf } from './gridLayout';
+
+const SLOT_MINUTES = 30;
+const LABEL_EVERY = yOf(180);
+
+/** Said again all the way down, so that it is in view wherever the grid is scrolled to. */
+function RepeatedLabel({ icon, text, height }) {
+  return Array.from({ length: Math.max(1, Math.round(height / LABEL_EVERY)) }, (_, index) => (
+    <View key={index} aria-hidden className="absolute inset-x-0 p-1.5" style={{ top: index * LABEL_EVERY }}>
+      <Text size="caption" weight="semibold" allowFontScaling={false} numberOfLines={height > 76 ? 4 : 2}>
+        <Icon name={icon} size={12} /> {text}
+      </Text>
+    </View>
+  ));
+}
+
+function ClosedBlock({ span, frame }) {
+  const words = closedWords(span.closure, useSite());
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`${words}, ${closedHours(span)}`}
+      className="absolute overflow-hidden rounded-sm"
+      style={[frame, styles.inert]}
+    >
+      <Hatch />
+      <RepeatedLabel icon="lock-closed" text={words} height={frame.height} />
+    </View>
+  );
+}
+
+function Unknown({ state }) {
+  const loading = state === 'loading';
+  return (
+    <View
+      accessible
+      role={loading ? 'progressbar' : 'img'}
+      aria-label={UNKNOWN_WORDS[state]}
+      className="absolute inset-0 bg-fill"
+      style={styles.inert}
+    >
+      <RepeatedLabel
+        icon={loading ? 'hourglass-outline' : 'cloud-offline-outline'}
+        text={UNKNOWN_WORDS[state]}
+        height={yOf(DAY_MINUTES)}
+      />
+    </View>
+  );
+}
+
+function Fold({ fold, onPress }) {
+  return (
+    <Touch
+      aria-label={`${fold.spans.length} more from ${formatTime(timeOf(fold.from))}`}
+      onPress={() => onPress(fold)}
+      className="absolute items-center rounded-sm border border-fieldBorder bg-fill pt-3"
+      style={fold.frame}
+    >
+      <Text size="small" weight="bold" allowFontScaling={false}>{`+${fold.spans.length}`}</Text>
+    </Touch>
+  );
+}
+
+/** A lane or a day. The blocks between `firstTop` and `firstBottom` are drawn at once, and the rest just after. */
+export const GridColumn = memo(function GridColumn(props) {
+  const { column, firstTop, firstBottom, zone, now, unread, conflictsOf, selectedId, onOpen, onSlot, onFold } = props;
+  const whole = useDeferredValue(true, false);
+  const isDrawn = ({ frame }) => whole || (frame.top < firstBottom && frame.top + frame.height > firstTop);
+
+  function pressSlot({ nativeEvent }) {
+    // A browser's click has its own name for the place.
+    const minutes = minutesAt(nativeEvent.locationY ?? nativeEvent.offsetY);
+    onSlot(column, timeOf(Math.floor(Math.min(Math.max(minutes, 0), DAY_MINUTES - 1) / SLOT_MINUTES) * SLOT_MINUTES));
+  }
+
+  function drawBlock({ span, frame }) {
+    if (span.closure) return <ClosedBlock key={span.id} span={span} frame={frame} />;
+    const marks = marksOf(span.request, now);
+    return (
+      <RequestBlock
+        key={span.id}
+        {...frame}
+        request={span.request}
+        time={span.start.time}
+        zone={zone}
+        inConflict={conflictsOf(span.request).length > 0}
+        marks={marks.length ? marks : undefined}
+        unread={unread[span.id]}
+        selected={span.id === selectedId}
+        onOpen={onOpen}
+      />
+    );
+  }
+
+  return (
+    <View role="group" aria-label={column.name} style={{ width: column.width, height: yOf(DAY_MINUTES) }}>
+      {/* Without a pointer, the Book button does this job. */}
+      <Pressable aria-hidden tabIndex={-1} onPress={pressSlot} className="absolute inset-0 border-l border-line" />
+      {column.state !== 'known' && <Unknown state={column.state} />}
+      {column.closed.map((span) => (
+        <ClosedBlock
+          key={span.id}
+          span={span}
+          frame={{ top: yOf(span.from), height: Math.max(yOf(span.to - span.from), 28), left: 1, right: 0 }}
+        />
+      ))}
+      {column.blocks.filter(isDrawn).map(drawBlock)}
+      {column.folds.filter(isDrawn).map((fold) => (
+        <Fold key={fold.id} fold={fold} onPress={onFold} />
+      ))}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({ inert: { pointerEvents: 'none' } });

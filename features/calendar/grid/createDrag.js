@@ -1,0 +1,93 @@
+import { createStore } from 'zustand/vanilla';
+import { edgeSpeed, landingOf, mayEnter } from './dragging';
+import { blockAt, columnAt, minutesAt } from './gridLayout';
+
+const STILL_WITHIN = 8;
+const LONGEST_FRAME_MS = 50;
+
+/**
+ * One drag at a time over a whole grid. Points are measured from the corner of the part that scrolls.
+ * What is held lives in `store`, which only the ghost reads, so no block draws again until the drop.
+ * `grid()` gives the grid as it is now.
+ */
+export function createDrag(grid) {
+  const store = createStore(() => ({ held: null, landing: null }));
+  let began, pointer, frame, refused;
+  let travelled = false;
+
+  function onGrid({ x, y }) {
+    const { offset } = grid().scroll;
+    return { x: x + offset.x, y: y + offset.y };
+  }
+
+  function follow() {
+    const { held, landing } = store.getState();
+    const { columns, zone, onSnap } = grid();
+    const point = onGrid(pointer);
+    const under = columnAt(columns, point.x);
+    const column = mayEnter(held.span.request, held.origin, under) ? under : (landing?.column ?? held.origin);
+    const next = landingOf(held.span, held.origin, column, minutesAt(point.y - held.y), zone);
+    if (next.from === landing?.from && column.id === landing.column.id) return;
+    store.setState({ landing: next });
+    onSnap();
+  }
+
+  function scrollAtEdges(before) {
+    frame = requestAnimationFrame((now) => {
+      const { scroll } = grid();
+      const elapsed = Math.min(now - (before ?? now), LONGEST_FRAME_MS);
+      scroll.by({
+        x: elapsed * edgeSpeed(pointer.x, began.x, scroll.window.width),
+        y: elapsed * edgeSpeed(pointer.y, began.y, scroll.window.height),
+      });
+      follow();
+      scrollAtEdges(now);
+    });
+  }
+
+  function cancel() {
+    cancelAnimationFrame(frame);
+    refused = null;
+    if (store.getState().held) store.setState({ held: null, landing: null });
+  }
+
+  return {
+    store,
+    cancel,
+    isHolding: () => Boolean(store.getState().held),
+    /** Whether the last press turned into a drag, and so was no tap. */
+    hasTravelled: () => travelled,
+    press(point) {
+      began = pointer = point;
+      travelled = false;
+    },
+    lift() {
+      if (store.getState().held || began.x < 0) return;
+      const point = onGrid(began);
+      const origin = columnAt(grid().columns, point.x);
+      const block = blockAt(origin, point);
+      if (!block?.span.request) return;
+      if (!grid().mayMove(block.span.request)) {
+        refused = block.span.request;
+        return;
+      }
+      store.setState({ held: { ...block, origin, y: point.y } });
+      follow();
+      scrollAtEdges();
+    },
+    move(point) {
+      pointer = point;
+      travelled ||= Math.hypot(point.x - began.x, point.y - began.y) > STILL_WITHIN;
+      if (store.getState().held) follow();
+      else if (refused && travelled) {
+        grid().onRefuse(refused);
+        refused = null;
+      }
+    },
+    drop() {
+      const { held, landing } = store.getState();
+      cancel();
+      if (landing?.moved) grid().onDrop(held.span.request, landing.slot);
+    },
+  };
+}
