@@ -98,7 +98,7 @@ export function BlockFace({ request, time, width, height, inConflict, marks = []
 const styles = StyleSheet.create({
   box: { overflow: 'hidden', borderRadius: 8, borderWidth: 2, paddingHorizontal: 3, paddingVertical: 2 },
   row: { flexDirection: 'row', alignItems: 'center', height: LINE, gap: 1 },
-  time: { flex: 1 },
+  time: { flex: 1, paddingLeft: 2 },
   struck: { textDecorationLine: 'line-through' },
   flag: { alignItems: 'center', justifyContent: 'center', borderRadius: 99 },
   unread: { flexDirection: 'row', alignItems: 'center', gap: 1, borderRadius: 8, paddingHorizontal: 3 },

@@ -31,7 +31,7 @@ import { JumpDialog } from './month/JumpDialog';
 import { MonthView } from './month/MonthView';
 import { usePreloadedMonth } from './month/useMonthLibrary';
 import { OptionsDialog } from './OptionsDialog';
-import { periodOf, titleOf, weekOf } from './periods';
+import { periodOf, stepNameOf, titleOf, weekOf } from './periods';
 import { useBoard } from './useBoard';
 import { useCalendarPlace } from './useCalendarPlace';
 import { WeekView } from './WeekView';
@@ -119,13 +119,25 @@ export function CalendarScreen() {
   };
   useKeys(focused ? keys : {});
 
-  const actions = (
+  const actions = wide ? (
     <>
-      {wide && <Button look="soft" {...tools.today} />}
-      {(wide ? [tools.filters, tools.sheet, tools.wall] : [tools.search, tools.filters]).map((tool) => (
-        <HeaderIconButton key={tool.icon} {...tool} />
-      ))}
-      {wide && <HeaderButton {...tools.book} />}
+      <HeaderIconButton label={`Previous ${stepNameOf(view)}`} icon="chevron-back" onPress={keys.arrowleft} />
+      <Button look="soft" {...tools.today} />
+      <HeaderIconButton
+        label={`Next ${stepNameOf(view)}`}
+        icon="chevron-forward"
+        onPress={keys.arrowright}
+        className="mr-2"
+      />
+      <HeaderIconButton {...tools.filters} />
+      {roomy && <HeaderIconButton {...tools.sheet} />}
+      {roomy && <HeaderIconButton {...tools.wall} />}
+      <HeaderButton {...tools.book} />
+    </>
+  ) : (
+    <>
+      <HeaderIconButton {...tools.search} />
+      <HeaderIconButton {...tools.filters} />
     </>
   );
   const Shown = VIEWS[view];
@@ -164,7 +176,7 @@ export function CalendarScreen() {
       )}
       {!wide && (
         <Floating side="right-4">
-          <Button main {...tools.book} className="min-w-28" />
+          <Button main look={view === 'month' ? 'brand' : 'strong'} {...tools.book} className="min-w-28" />
         </Floating>
       )}
 

@@ -38,7 +38,10 @@ const clipped = (spans, { from, to }) =>
 
 /** A lane is one row, or several when more overlaps in it than a page can hold. */
 function rowsOf(lane, window, height) {
-  const clusters = clustersOf(clipped(lane.spans, window), SHORTEST_MINUTES, window.to);
+  // The stub of an earlier booking would be drawn over what follows it, and look like a clash.
+  const isStub = (span) => span.from < window.from && span.to < window.from + SHORTEST_MINUTES;
+  const readable = lane.spans.filter((span) => !isStub(span));
+  const clusters = clustersOf(clipped(readable, window), SHORTEST_MINUTES, window.to);
   const perRow = Math.max(1, Math.floor((height - ROW_PADDING) / TRACK_HEIGHT));
   const most = mostTracksOf(clusters);
 

@@ -56,12 +56,7 @@ export function FilterDialog({ filters, count, onClose }) {
       <Choices title="Type" labels={TYPE_LABELS} {...bound('types')} />
       <Choices title="Status" hint="void and rejected show when chosen" labels={STATUS_LABELS} {...bound('statuses')} />
       <View className="-mx-4 border-t border-line">
-        <SwitchRow
-          icon="star-outline"
-          label="Mine"
-          hint="You booked, escort, operate or are assigned it"
-          {...bound('mine')}
-        />
+        <SwitchRow icon="star-outline" label="Mine" hint="As booker, assignee, escort or operator" {...bound('mine')} />
         <PickerRow {...row('gate_id')} {...list('gates')} />
         <PickerRow {...row('equipment_ids')} {...list('equipment')} />
         <PersonRow {...row('assignee_id')} none="Anyone" {...bound('assignee')} />

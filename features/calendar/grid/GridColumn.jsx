@@ -108,7 +108,13 @@ export const GridColumn = memo(function GridColumn(props) {
   return (
     <View role="group" aria-label={column.name} style={{ width: column.width, height: yOf(DAY_MINUTES) }}>
       {/* Without a pointer, the Book button does this job. */}
-      <Pressable aria-hidden tabIndex={-1} onPress={pressSlot} className="absolute inset-0 border-l border-line" />
+      <Pressable
+        testID="slots"
+        aria-hidden
+        tabIndex={-1}
+        onPress={pressSlot}
+        className="absolute inset-0 border-l border-line"
+      />
       {column.state !== 'known' && <Unknown state={column.state} />}
       {column.closed.map((span) => (
         <ClosedBlock

@@ -26,7 +26,7 @@ export function HourGrid({ columns, size, focus, conflictsOf, selectedId, onOpen
   const unread = useUnreadCounts();
   const [fold, setFold] = useState(null);
 
-  const window = { width: size.width - GUTTER, height: size.height };
+  const window = { ...size, width: size.width - GUTTER };
   const content = { width: columns.at(-1).left + columns.at(-1).width, height: HEIGHT };
   const opening = useOpening(focus, columns, window, content);
   const scroll = useGridScroll(opening, content);

@@ -2,15 +2,19 @@ import { useState } from 'react';
 import { minutesOf, toSite } from '#rules/time';
 import { useProject } from '@/store/project';
 import { offHoursOf } from '../dayLayout';
-import { yOf } from './gridLayout';
+import { HOUR_HEIGHT, minutesAt } from './gridLayout';
 
-function topMinutesOf({ day, at }, project) {
+function topMinutesOf({ day, at }, project, shownMinutes) {
   if (at) return minutesOf(at) - 60;
   const now = toSite(Date.now(), project.time_zone);
-  const start = (day.spans.find((span) => span.start.date === day.date) ?? day.spans[0])?.from;
+  const first =
+    (day.spans.find((span) => span.start.date === day.date) ?? day.spans[0])?.from ?? minutesOf(project.work_start);
+  const last = Math.max(0, ...day.spans.map((span) => span.to));
   const isOff = offHoursOf(project).some(({ from, to }) => from <= now.minutes && now.minutes < to);
-  if (now.date === day.date && !isOff) return now.minutes - 90;
-  return start ?? minutesOf(project.work_start);
+  if (now.date !== day.date || (isOff && (now.minutes < first || now.minutes > last))) return first;
+  // Near the end of the day's bookings, more of what is past beats empty hours.
+  const showingLast = Math.max(last, now.minutes + 60) + 60 - shownMinutes;
+  return Math.min(now.minutes - 45, Math.max(first, showingLast));
 }
 
 function leftOf({ day, at }, columns, room) {
@@ -26,13 +30,13 @@ function leftOf({ day, at }, columns, room) {
  */
 export function useOpening(focus, columns, window, content) {
   const project = useProject();
-  const key = [focus.day.date, focus.day.state === 'loading', focus.at].join();
+  const key = [focus.day.date, focus.day.state === 'loading', focus.at, window.guessed].join();
   const within = (wanted, side) => Math.max(0, Math.min(wanted, content[side] - window[side]));
   const place = () => ({
     key,
     point: {
       x: within(leftOf(focus, columns, window.width), 'width'),
-      y: within(yOf(topMinutesOf(focus, project)) - 12, 'height'),
+      y: within(Math.floor(topMinutesOf(focus, project, minutesAt(window.height)) / 60) * HOUR_HEIGHT - 12, 'height'),
     },
   });
 
