@@ -32,7 +32,7 @@ export function useBoard(first, last, passes = holdsSlot) {
   const dates = useMemo(() => datesFrom(addDays(first, -1), daysBetween(first, last) + 3), [first, last]);
   const queries = useMemo(() => dates.map((date) => dayQuery(project, date)), [project, dates]);
   const { lists, states, error } = useQueries({ queries, combine });
-  const queued = useOutboxItems((item) => item.projectId === project.id && item.patch);
+  const queued = useOutboxItems((item) => item.projectId === project.id && (item.patch || item.creates));
   const closures = useClosuresOn(dates[0], dates.at(-1)).data ?? NO_CLOSURES;
   const requests = useMemo(() => withQueued(lists.flat(), queued), [lists, queued]);
 

@@ -17,7 +17,7 @@ export function useRequestSearch(query) {
   const { id } = useProject();
   const queryClient = useQueryClient();
   const online = useIsOnline();
-  const queued = useOutboxItems((item) => item.projectId === id && item.patch);
+  const queued = useOutboxItems((item) => item.projectId === id && (item.patch || item.creates));
   const found = useInfiniteQuery(
     projectQuery(id, ['search', query], {
       watches: [{ topic: 'requests' }],
