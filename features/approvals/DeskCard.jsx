@@ -1,4 +1,3 @@
-import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { resourcesOf } from '#rules/conflicts';
 import { Badge, StatusBadge, WaitingBadge } from '@/components/Badge';
@@ -14,18 +13,7 @@ import { useSite } from '@/features/setup/site';
 import { useProject } from '@/store/project';
 import { dotted, formatAmount, formatSpan } from '@/utils/format';
 import { ActionRow } from './ActionRow';
-
-const SETTLE_MS = 400;
-
-/** False for a moment after a card changes place, so that the second half of a double tap does not decide the next one. */
-function useHasSettled(place) {
-  const [settledAt, setSettledAt] = useState(place);
-  useEffect(() => {
-    const timer = setTimeout(() => setSettledAt(place), SETTLE_MS);
-    return () => clearTimeout(timer);
-  }, [place]);
-  return settledAt === place;
-}
+import { useHasSettled } from './useHasSettled';
 
 /** A request in a list, with the buttons that deal with it there. A `mark` stands in place of its status. */
 export function DeskCard({ request, place, mark, desk, onOpen, isOpen, children, ...buttons }) {
@@ -33,14 +21,15 @@ export function DeskCard({ request, place, mark, desk, onOpen, isOpen, children,
   const site = useSite();
   const unread = useUnreadCounts()[request.id];
   const { solid } = useTheme().colors.type[request.type];
-  const hasSettled = useHasSettled(place);
+  const hasSettled = useHasSettled(place, place);
   const span = formatSpan(request.starts_at, request.ends_at, time_zone);
+  const amount = (value, measure) => value && formatAmount(value, measure, units).replace(' ', '\u00a0');
   const facts = dotted(
     numberOf(request),
     request.company,
     ...resourcesOf(request).map(site.nameOf),
-    request.load_kg && formatAmount(request.load_kg, 'weight', units),
-    request.volume_m3 && formatAmount(request.volume_m3, 'volume', units),
+    amount(request.load_kg, 'weight'),
+    amount(request.volume_m3, 'volume'),
   );
   const spoken = [request.title, TYPE_LABELS[request.type], span, facts, STATUS_LABELS[request.status], mark?.label]
     .concat(unread > 0 && `${unread} new`, request.unsent && 'waiting to sync')

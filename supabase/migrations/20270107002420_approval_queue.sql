@@ -14,7 +14,7 @@ $$;
 create function private.is_clear(p_request public.requests)
 returns boolean language plpgsql stable set search_path = '' as $$
 begin
-  return p_request.status = 'pending' and p_request.cancel_asked_at is null and private.conflicts_of(p_request) = '[]';
+  return p_request.status = 'pending' and p_request.cancel_asked_at is null and not private.has_conflict(p_request);
 end $$;
 
 -- How a request was last decided, with the value that each field edited since had then. Null if it never was.

@@ -9,6 +9,7 @@ import { nameOfRequest } from '@/features/requests/requestWrites';
 import { useProject } from '@/store/project';
 import { dotted, formatSpan } from '@/utils/format';
 import { CancelAsk } from '../CancelAsk';
+import { useHasSettled } from '../useHasSettled';
 import { ConflictLine } from './ConflictLine';
 import { ConflictTimeline } from './ConflictTimeline';
 import { WasNow } from './WasNow';
@@ -20,6 +21,7 @@ import { WasNow } from './WasNow';
 export function ReviewDialog({ request, conflicts, former, isNews, busy, failure, onDecide, onReject, onClose }) {
   const zone = useProject().time_zone;
   const [slot, setSlot] = useState(null);
+  const hasSettled = useHasSettled(conflicts);
   const restoring = request.status === 'void';
   const clashes = conflicts.length > 0;
   const verb = restoring ? 'Restore' : 'Approve';
@@ -36,6 +38,7 @@ export function ReviewDialog({ request, conflicts, former, isNews, busy, failure
         main
         label={clashes ? `${verb} anyway` : verb}
         busy={busy}
+        disabled={!hasSettled}
         onPress={() => onDecide({ confirmed: conflicts.map(({ id }) => id) })}
         className="flex-1"
       />

@@ -4,6 +4,7 @@ import { CancelAsk } from '@/features/approvals/CancelAsk';
 import { RequestActions } from '@/features/approvals/RequestActions';
 import { SyncNotice } from '@/features/sync/SyncNotice';
 import { ConflictNotice } from '../ConflictNotice';
+import { MoveToFreeSlot } from '../move/MoveToFreeSlot';
 import { useConflicts } from '../useConflicts';
 import { RequestSummary } from './RequestSummary';
 import { RequestTools } from './RequestTools';
@@ -18,7 +19,11 @@ export function RequestCard({ request }) {
       {request.status === 'rejected' && (
         <Banner kind="danger" title="Why it was rejected" text={request.reject_reason} />
       )}
-      {isOpen && <ConflictNotice request={request} conflicts={conflicts} />}
+      {isOpen && (
+        <ConflictNotice request={request} conflicts={conflicts}>
+          <MoveToFreeSlot request={request} />
+        </ConflictNotice>
+      )}
       <SyncNotice request={request} />
       <CancelAsk request={request} />
       <RequestActions request={request} conflicts={conflicts} />
