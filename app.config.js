@@ -19,6 +19,13 @@ export default {
   },
   android: {
     package: 'app.gateboard',
+    // Android gives no push token without it.
+    googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
+    // A backup would carry one person's queue and cache to another phone.
+    allowBackup: false,
+    blockedPermissions: ['SYSTEM_ALERT_WINDOW', 'READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE'].map(
+      (name) => `android.permission.${name}`,
+    ),
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
@@ -33,6 +40,6 @@ export default {
     '@react-native-community/datetimepicker',
     ['expo-camera', { ...CAMERA, recordAudioAndroid: false, barcodeScannerEnabled: false }],
     ['expo-image-picker', { ...CAMERA, photosPermission: 'Gateboard adds the photos that you choose to a booking.' }],
-    ['expo-notifications', { icon: './assets/adaptive-icon.png', color: BRAND }],
+    ['expo-notifications', { icon: './assets/adaptive-icon.png', color: BRAND, defaultChannel: 'notices' }],
   ],
 };

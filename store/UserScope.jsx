@@ -10,7 +10,7 @@ import { api } from '@/utils/supabase';
 import { createChangeFeed } from './changeFeed';
 import { createOutbox } from './outbox/createOutbox';
 import { noteLateLanding } from './outbox/lateLandings';
-import { releaseItem, sendItem } from './outbox/senders';
+import { releaseItem, sendItem, settleItem } from './outbox/senders';
 import { personKey } from './queries';
 import { createQueryClient } from './queryClient';
 import { createRemembered } from './remembered';
@@ -32,7 +32,7 @@ function createScope(user) {
     newId: randomUUID,
     send: (item) => sendItem(api, item),
     async settle(item) {
-      await feed.sync(item.projectId);
+      await settleItem(item, { feed, queryClient });
       await noteLateLanding(remembered, item);
     },
     release: releaseItem,

@@ -30,7 +30,7 @@ export async function seedRequests(site, count, { perDay = 30, lastDate = site.d
          case type when 'crane' then 500 + i % 40 * 100 end, case type when 'concrete' then 6 + i % 30 end,
          status, case status when 'void' then 'pending' end, case status when 'rejected' then 'No room' end,
          case status when 'completed' then starts_at + delay end, case status when 'completed' then starts_at + delay + length end,
-         $10, least(now(), starts_at - interval '2 days'), now()
+         $10, least(now() - interval '1 hour', starts_at - interval '2 days'), now()
        from decided order by i desc returning *
      )
      insert into public.events (project_id, request_id, kind, actor_id, at, to_status, version)

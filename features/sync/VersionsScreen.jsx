@@ -32,7 +32,7 @@ function Side({ name, field, value, changed, children }) {
       <Text weight={changed ? 'semibold' : 'regular'} selectable>
         {field === 'status' ? STATUS_LABELS[value] : <FieldValue field={field} value={value} />}
       </Text>
-      {changed && (
+      {children && (
         <Text size="caption" tone="textSoft">
           {children}
         </Text>
@@ -51,14 +51,14 @@ function Difference({ field, theirs, mine, byThem, byMe, change }) {
       </Text>
       <View className="flex-row gap-2">
         <Side name="Theirs" field={field} value={theirs} changed={byThem}>
-          {change && (
+          {byThem && change && (
             <>
               <MemberName id={change.actor_id} />, {formatMoment(change.at, zone)}
             </>
           )}
         </Side>
         <Side name="Mine" field={field} value={mine} changed={byMe}>
-          You, on this device
+          {byMe ? 'You, on this device' : field !== 'status' && 'You left this, so theirs stays'}
         </Side>
       </View>
     </View>

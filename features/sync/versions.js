@@ -1,5 +1,5 @@
 // Settling a queued edit that met a newer copy.
-import { REQUEST_FIELDS, changedFields } from '#rules/request';
+import { REQUEST_FIELDS, changedFields, statusAfterEdit } from '#rules/request';
 import { edit } from '../requests/requestWrites.js';
 
 /** What these edits changed, together. A time brings its other end, or half of each side's could be kept. */
@@ -9,14 +9,14 @@ export function fieldsOf(edits) {
   return mine.starts_at || mine.ends_at ? { starts_at, ends_at, ...mine } : mine;
 }
 
-/** Each field that either side changed: its value in `theirs`, and in `mine` if that is kept. */
+/** Each field that either side changed: its value in `theirs`, and in `mine`. My status is the one that keeping mine leads to. */
 export function differencesOf(edits, newer) {
   const mine = fieldsOf(edits);
   const shown = ['status', ...REQUEST_FIELDS, 'assignee_id'];
   const theirs = changedFields(edits[0].base, Object.fromEntries(shown.map((field) => [field, newer[field]])));
-  const kept = { ...newer, ...edit(newer, mine)?.patch };
+  const kept = { ...edits[0].base, ...mine, status: statusAfterEdit(newer, mine) };
   return shown
-    .filter((field) => field in mine || field in theirs || kept[field] !== newer[field])
+    .filter((field) => field in mine || field in theirs || (field === 'status' && kept.status !== newer.status))
     .map((field) => ({ field, theirs: newer[field], mine: kept[field], byThem: field in theirs, byMe: field in mine }));
 }
 
