@@ -39,7 +39,7 @@ export function HeldWork() {
       title={`${countOf(held.length, 'change')} not sent`}
       text="This work was kept while the project was read-only."
     >
-      <Button label="Send now" onPress={() => held.forEach((item) => outbox.retry(item.id))} />
+      <Button label="Send it now" onPress={() => held.forEach((item) => outbox.retry(item.id))} />
     </Banner>
   );
 }

@@ -1,0 +1,138 @@
+import { randomUUID } from 'node:crypto';
+import { PHOTO_BUCKET } from '#rules/photo';
+import { sql } from '@/dev/stack/database';
+import { newApi, newPerson, signIn } from '@/dev/stack/people';
+import { endTrial, setTrialHours } from '@/dev/stack/plans';
+import { runSchedule, tickSchedule } from '@/dev/stack/scheduledRun';
+import { join, newProject, newSite } from '@/dev/stack/sites';
+import { addPhoto, comment } from '@/dev/stack/talk';
+import { waitFor } from '@/dev/stack/waitFor';
+import { testReceipt } from '@/dev/stand-ins/gateways/testStore';
+import { outcomeOf, tally } from '@/dev/testing/refusals';
+
+const handOver = (owner, project, receiver) =>
+  owner.rpc('hand_over_project', { project_id: project.id, user_id: receiver.id });
+
+/** The tables in which a row of this project still holds the text. */
+async function tablesHolding(project, text) {
+  const tables = await sql(
+    `select table_schema || '.' || table_name as name from information_schema.columns
+     where table_schema in ('public', 'private') and column_name = 'project_id'`,
+  );
+  const holding = [];
+  for (const { name } of tables) {
+    const rows = await sql(`select from ${name} held where project_id = $1 and strpos(held::text, $2) > 0`, [
+      project.id,
+      text,
+    ]);
+    if (rows.length) holding.push(name);
+  }
+  return holding;
+}
+
+describe('a handover', () => {
+  test('goes from the owner to another admin, whose plan then counts, and restarts no trial', async () => {
+    const site = await newSite();
+    const heir = await site.addMember('Luis Romero', { role: 'admin' });
+    expect(await outcomeOf(handOver(heir, site.project, heir))).toBe('owner_only');
+    expect(await outcomeOf(handOver(site.admin, site.project, site.member))).toBe('receiver_not_admin');
+    await Promise.all([endTrial(site.admin), endTrial(heir)]);
+    expect(await outcomeOf(handOver(site.admin, site.project, heir))).toBe('receiver_expired');
+
+    await setTrialHours(heir, 30);
+    await handOver(site.admin, site.project, heir);
+    expect(await site.member.rpc('list_projects')).toMatchObject([
+      { owner_id: heir.id, plan: 'trial', trial_days_left: 2 },
+    ]);
+    expect(await outcomeOf(site.book())).toBe('done');
+  });
+
+  test("keeps to the receiver's cap, even when several race", async () => {
+    const heir = await newPerson();
+    await newProject(heir);
+    const sites = await Promise.all([newSite(), newSite(), newSite()]);
+    for (const site of sites) await join(site.admin, site.project, heir, { role: 'admin' });
+    expect(await tally(sites.map((site) => handOver(site.admin, site.project, heir)))).toEqual({
+      done: 1,
+      receiver_full: 2,
+    });
+  });
+});
+
+test('only its owner deletes a project, and every row and file of it goes', async () => {
+  const site = await newSite();
+  const otherAdmin = await site.addMember('Luis Romero', { role: 'admin' });
+  const request = await site.book({ gate_id: site.gateA });
+  await comment(site.member, request, 'On our way');
+  const photo = await addPhoto(site.member, request);
+  const remove = (person) => outcomeOf(person.rpc('delete_project', { project_id: site.project.id }));
+
+  expect([await remove(site.member), await remove(otherAdmin)]).toEqual(['admins_only', 'owner_only']);
+  expect(await outcomeOf(site.admin.rpc('delete_my_account'))).toBe('owns_projects');
+  await endTrial(site.admin);
+  expect(await remove(site.admin)).toBe('done');
+  expect(await tablesHolding(site.project, '')).toEqual([]);
+  const isGone = async () =>
+    (await sql('select from storage.objects where name = $1', [photo.storage_key])).length === 0;
+  await waitFor(() => tickSchedule().then(isGone), 'the photo to be cleared from storage');
+  expect(await outcomeOf(site.admin.rpc('delete_my_account'))).toBe('done');
+});
+
+describe('a deleted account', () => {
+  const receipt = testReceipt(randomUUID());
+  let site, earlier, leaver, otherPhone, photo;
+
+  beforeAll(async () => {
+    site = await newSite();
+    leaver = await newPerson('Wilhelmina Quill', { phone: '555-0177' });
+    otherPhone = await signIn(leaver.email);
+    earlier = await newProject(site.admin);
+    await Promise.all([site.project, earlier].map((project) => join(site.admin, project, leaver)));
+    await leaver.rpc('leave_project', { project_id: earlier.id });
+    await site.admin.rpc('invite_people', { project_id: earlier.id, emails: [leaver.email], role: 'member' });
+    await leaver.invoke('verify-receipt', { receipt });
+    const request = await site.book({}, leaver);
+    await comment(leaver, request, 'On our way');
+    photo = await addPhoto(leaver, request);
+    await runSchedule();
+    await endTrial(site.admin);
+    await leaver.rpc('delete_my_account');
+  });
+
+  test('leaves its bookings, comments and photos under "Former member"', async () => {
+    const read = (table, by) => site.member.run((db) => db.from(table).select().eq(by, leaver.id));
+    expect(await read('memberships', 'user_id')).toMatchObject([{ display_name: 'Former member' }]);
+    expect(await read('requests', 'created_by')).toHaveLength(1);
+    expect(await read('comments', 'author_id')).toMatchObject([{ body: 'On our way' }]);
+    const { data: file } = await site.member.client.storage.from(PHOTO_BUCKET).download(photo.storage_key);
+    expect(file.size).toBe(photo.bytes);
+  });
+
+  test('leaves no name, address or phone number', async () => {
+    for (const project of [site.project, earlier]) {
+      for (const text of ['Wilhelmina', leaver.email, '555-0177'])
+        expect(await tablesHolding(project, text)).toEqual([]);
+    }
+    expect(await sql('select email, display_name, phone from public.profiles where id = $1', [leaver.id])).toEqual([
+      { email: null, display_name: null, phone: null },
+    ]);
+    expect(await sql('select from auth.users where id = $1', [leaver.id])).toEqual([]);
+  });
+
+  test('has no session left on any device', async () => {
+    const { data } = await newApi().client.auth.refreshSession(otherPhone.session);
+    expect(data.session).toBeNull();
+    expect(await otherPhone.run((db) => db.from('requests').select())).toEqual([]);
+    expect(await outcomeOf(site.book({}, otherPhone))).toBe('not_member');
+    expect(await outcomeOf(otherPhone.rpc('start_account'))).toBe('unverified');
+    const rename = (db) => db.from('profiles').update({ display_name: 'Back' }).eq('id', leaver.id).select();
+    expect(await otherPhone.run(rename)).toEqual([]);
+    expect(await outcomeOf(otherPhone.rpc('delete_my_account'))).toBe('done');
+  });
+
+  test('frees its address and its subscription for a new account', async () => {
+    const returner = await newPerson('Wil Quill', { email: leaver.email });
+    expect(await returner.rpc('list_projects')).toEqual([]);
+    expect(await returner.invoke('verify-receipt', { receipt })).toMatchObject({ plan: 'paid' });
+  });
+});
