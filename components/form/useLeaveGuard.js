@@ -17,11 +17,15 @@ export const closeUnlessTyped = (typed, close) => async () => {
 };
 
 /** Asks before a screen with unsaved changes is left. Gives a function to call once they are saved. */
-export function useLeaveGuard(unsaved) {
+export function useLeaveGuard(unsaved, onDiscard) {
   const navigation = useNavigation();
   const saved = useRef(false);
   usePreventRemove(unsaved, async ({ data }) => {
-    if (saved.current || (await askToDiscard())) navigation.dispatch(data.action);
+    if (!saved.current) {
+      if (!(await askToDiscard())) return;
+      onDiscard?.();
+    }
+    navigation.dispatch(data.action);
   });
   return () => {
     saved.current = true;

@@ -80,7 +80,7 @@ export function useRequestsOn(first, last = first) {
   return { ...state, data, refetch: () => queries.forEach((query) => queryClient.prefetchQuery(query)) };
 }
 
-function useQueuedWrites() {
+export function useQueuedWrites() {
   const { id } = useProject();
   return useOutboxItems((item) => item.projectId === id && (item.patch || item.creates));
 }

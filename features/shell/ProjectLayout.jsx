@@ -20,7 +20,7 @@ function Opening({ title, query }) {
   );
 }
 
-function OpenProject({ project }) {
+export function OpenProject({ project }) {
   const { feed } = useUserScope();
   // While rendering, because the cursor must be set before the first read starts.
   useState(() => feed.begin(project.id, project.revision));

@@ -7,6 +7,7 @@ import { MissingSettingsScreen } from '@/features/account/MissingSettingsScreen'
 import { SignInScreen } from '@/features/account/SignInScreen';
 import { PushHandling } from '@/features/notices/PushHandling';
 import { SyncStrip } from '@/features/sync/SyncStrip';
+import { WallGuard } from '@/features/wall/WallGuard';
 import { useSession, watchSession } from '@/store/session';
 import { UserScope } from '@/store/UserScope';
 import { keepAppOnDevice } from '@/utils/keepAppOnDevice';
@@ -24,10 +25,12 @@ function SignInGuard() {
   return (
     <UserScope key={user.id} user={user}>
       <AccountGate>
-        <SectionNotices value={NOTICES}>
-          <ScreenStack />
-        </SectionNotices>
-        <PushHandling />
+        <WallGuard>
+          <SectionNotices value={NOTICES}>
+            <ScreenStack />
+          </SectionNotices>
+          <PushHandling />
+        </WallGuard>
       </AccountGate>
     </UserScope>
   );

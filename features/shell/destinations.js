@@ -37,6 +37,7 @@ const DESTINATIONS = [
   { label: 'More', icon: 'grid', screen: 'more', places: ['tab'] },
   { label: 'Team', icon: 'people', screen: 'team', places: [...TOOL, 'setup'], useCount: useAskingCount },
   { label: 'Invite people', icon: 'person-add', screen: 'invite', places: ['setup'], adminsOnly: true },
+  { label: 'Join code', icon: 'qr-code', screen: 'join-code', places: ['setup'], adminsOnly: true },
   { label: 'Wall board', icon: 'tv', screen: 'wall', places: TOOL },
   { label: 'Closures', icon: 'remove-circle', screen: 'closures', places: TOOL },
   { label: 'Reports', icon: 'bar-chart', screen: 'reports', places: TOOL, adminsOnly: true },
