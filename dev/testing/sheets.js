@@ -23,7 +23,7 @@ export function deliveryLog(count, firstDate = '2031-06-02') {
 
 /** A workbook, and `rowsOf(name)` for a sheet's rows by their headings. */
 export function openWorkbook(bytes) {
-  const book = read(bytes, { type: 'array', cellNF: true });
+  const book = read(bytes, { type: 'array' });
   return { book, rowsOf: (name, options) => utils.sheet_to_json(book.Sheets[name], options) };
 }
 

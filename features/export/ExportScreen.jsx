@@ -24,7 +24,7 @@ const FORMATS = {
   spreadsheet: {
     icon: 'grid-outline',
     label: 'Spreadsheet',
-    text: 'One Excel workbook with a sheet for each record. Photos are listed, not included.',
+    text: 'Everything in one Excel workbook. Photos are listed, not included.',
   },
   zip: {
     icon: 'images-outline',

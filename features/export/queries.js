@@ -1,4 +1,5 @@
 import { Unreachable } from '#rules/failures';
+import { PHOTO_BUCKET } from '#rules/photo';
 import { watchedFetch } from '@/utils/connection';
 import { api } from '@/utils/supabase';
 
@@ -17,7 +18,7 @@ async function patiently(call, waits = RETRY_AFTER_MS) {
 
 // A signed address and not the SDK's download, whose Blob cannot give its bytes on a phone.
 async function download({ storage_key }) {
-  const { data } = await api.client.storage.from('photos').createSignedUrl(storage_key, 600);
+  const { data } = await api.client.storage.from(PHOTO_BUCKET).createSignedUrl(storage_key, 600);
   const response = data && (await watchedFetch(data.signedUrl));
   const bytes = response?.ok && new Uint8Array(await response.arrayBuffer());
   return bytes?.length ? bytes : null;

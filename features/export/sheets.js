@@ -72,6 +72,7 @@ export function sheetsFor(project, names) {
       named('Who', 'author_id'),
       plain('Comment', 70, 'text'),
       plain('In reply to', 32, 'reply_to'),
+      column('Acknowledged by', 24, ({ acknowledged_by }) => words.nameList(acknowledged_by)),
       moment('Edited', 'edited_at'),
       moment('Deleted', 'deleted_at'),
     ),

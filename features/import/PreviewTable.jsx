@@ -61,8 +61,8 @@ export function TableHead({ kind }) {
     <View className="flex-row gap-3 rounded-t-lg border border-line bg-fill px-3 py-2.5">
       {heading('Row', 'min-w-9')}
       {heading(KINDS[kind].title, 'flex-1')}
-      {wide && kind === 'requests' && heading('When', 'w-44')}
-      {wide && heading('Check', 'w-60')}
+      {wide && kind === 'requests' && heading('When', 'w-40')}
+      {wide && heading('Check', 'w-52')}
     </View>
   );
 }
@@ -121,8 +121,8 @@ export const TableRow = memo(function TableRow({ kind, line, last }) {
         )}
         {!wide && notes.length > 0 && note}
       </View>
-      {request && wide && <When request={request} className="w-44" />}
-      <View className={wide ? 'w-60 flex-row gap-1.5' : ''}>
+      {request && wide && <When request={request} className="w-40" />}
+      <View className={wide ? 'w-52 flex-row gap-1.5' : ''}>
         {sign}
         {wide && note}
       </View>

@@ -53,6 +53,7 @@ begin
           'id', c.id, 'at', c.at, 'author_id', c.author_id, 'text', private.comment_text(c.id),
           'reply_to', case when c.reply_to is not null then left(private.comment_text(c.reply_to), 120) end,
           'edited_at', c.edited_at, 'deleted_at', c.deleted_at,
+          'acknowledged_by', array(select user_id from public.acknowledgements where comment_id = c.id),
           'request', (select json_build_object('number', number, 'title', title) from public.requests where id = c.request_id))
         from (
           select * from public.comments where project_id = p_project_id and (at, id) > (after_at, after_id)
@@ -81,6 +82,8 @@ begin
     json_build_object('number', page[size] -> 'number', 'at', page[size] -> 'at', 'id', page[size] -> 'id')) end);
 end $$;
 
+create index on public.comments (project_id, at, id);
+create index on public.photos (project_id, at, id);
 
 revoke execute on function public.export_counts, public.export_page from public;
 grant execute on function public.export_counts, public.export_page to authenticated;
