@@ -106,6 +106,8 @@ export function spanReader(file) {
 
     if (lastDate > date && end !== '00:00') report.mark('Ends on the next day.');
     if (when[startField].maybeAfternoon) report.mark(`${quoted(when[startField])} has no PM, so it is read as night.`);
+    const decimal = [when.start, when.end].find((moment) => /^\d+\.(25|50)$/.test(moment?.text));
+    if (decimal) report.mark(`${quoted(decimal)} is read as hours and minutes, not as a decimal.`);
     return { starts_at, ends_at };
   };
 }
