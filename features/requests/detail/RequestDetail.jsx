@@ -1,7 +1,6 @@
 import { EmptyState } from '@/components/EmptyState';
 import { Loaded } from '@/components/Loaded';
-import { Page } from '@/components/shell/Page';
-import { History } from '@/features/activity/History';
+import { Thread } from '@/features/activity/Thread';
 import { useRequest } from '../queries';
 import { RequestCard } from './RequestCard';
 
@@ -11,10 +10,9 @@ export function RequestDetail({ requestId }) {
     <Loaded query={useRequest(requestId)}>
       {(request) =>
         request ? (
-          <Page>
+          <Thread key={request.id} request={request}>
             <RequestCard request={request} />
-            <History request={request} />
-          </Page>
+          </Thread>
         ) : (
           <EmptyState
             icon="help-circle-outline"

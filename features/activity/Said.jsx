@@ -1,0 +1,34 @@
+import { View } from 'react-native';
+import { Avatar } from '@/components/Avatar';
+import { WaitingBadge } from '@/components/Badge';
+import { Text } from '@/components/Text';
+import { useMember, useMemberName } from '@/features/team/people';
+import { useProject } from '@/store/project';
+import { dotted, formatMoment } from '@/utils/format';
+
+/** A comment or a photo in the thread, under who added it, their company and the site's time. */
+export function Said({ row, mark, actions, children }) {
+  const zone = useProject().time_zone;
+  const name = useMemberName(row.actor_id);
+  const company = useMember(row.actor_id)?.company;
+  return (
+    <View role="article" className="flex-row gap-3 py-2">
+      <Avatar name={name} size={36} />
+      <View className="flex-1 gap-1">
+        <Text size="small" tone="textHint">
+          <Text size="small" weight="bold">
+            {name}
+          </Text>{' '}
+          {dotted(company, formatMoment(row.at, zone), mark)}
+        </Text>
+        {children}
+        {row.waiting && (
+          <View className="flex-row">
+            <WaitingBadge />
+          </View>
+        )}
+        {actions}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,39 @@
+import { ScrollView, View } from 'react-native';
+import { Avatar } from '@/components/Avatar';
+import { Text } from '@/components/Text';
+import { Touch } from '@/components/Touch';
+import { usePeopleSearch } from '@/features/team/people';
+import { useUser } from '@/store/UserScope';
+import { dotted } from '@/utils/format';
+
+const MOST_CHOICES = 12;
+
+/** The people whom the name that is being typed could mean. */
+export function MentionChoices({ query, onChoose }) {
+  const user = useUser();
+  const { data = [] } = usePeopleSearch(query);
+  const people = data.filter((person) => person.user_id !== user.id).slice(0, MOST_CHOICES);
+  if (people.length === 0) return null;
+  return (
+    <View className="max-h-40">
+      <ScrollView keyboardShouldPersistTaps="always">
+        {people.map((person) => (
+          <Touch
+            key={person.user_id}
+            aria-label={`Mention ${dotted(person.display_name, person.company)}`}
+            onPress={() => onChoose(person)}
+            className="min-h-12 flex-row items-center gap-3 px-2"
+          >
+            <Avatar name={person.display_name} size={32} />
+            <Text weight="semibold" numberOfLines={1} className="flex-1">
+              {person.display_name}{' '}
+              <Text size="small" tone="textHint">
+                {person.company}
+              </Text>
+            </Text>
+          </Touch>
+        ))}
+      </ScrollView>
+    </View>
+  );
+}
