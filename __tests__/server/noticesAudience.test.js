@@ -1,7 +1,8 @@
 import { mentionOf } from '#rules/comment';
-import { addDays } from '#rules/time';
+import { HOUR, addDays, isoOf } from '#rules/time';
 import { sql } from '@/dev/stack/database';
 import { newPerson } from '@/dev/stack/people';
+import { bookSeries } from '@/dev/stack/planning';
 import { endTrial, setTrialHours } from '@/dev/stack/plans';
 import { runSchedule } from '@/dev/stack/scheduledRun';
 import { decide, edit, newSite, operationOn } from '@/dev/stack/sites';
@@ -38,6 +39,35 @@ test('a bulk approval is one notice for each person, of the requests that concer
   ]);
   expect((await escort.news()).titles).toEqual(['Approved: #2 Steel']);
   expect((await watcher.news()).titles).toEqual(['Approved: 11 bookings']);
+});
+
+test('a series is one notice, which lists the dates that were booked and not one that was skipped', async () => {
+  const site = await newSite();
+  const admin = await listenAs(site, site.admin);
+  await bookSeries(site.member, site.project, { dates: ['2031-03-03', '2031-03-17'], gate_id: site.gateA });
+  await runSchedule();
+  expect((await admin.news()).pushes).toMatchObject([
+    {
+      title: 'Needs approval: 2 bookings',
+      body: 'Mon, Mar 3, 9:00 AM · Dumpster swap · Gate A\nMon, Mar 17, 9:00 AM · Dumpster swap · Gate A\nBooked by Sam Keller',
+      data: { opens: 'approvals' },
+    },
+  ]);
+});
+
+test('an import is one notice', async () => {
+  const site = await newSite();
+  const second = await listenAs(site, await site.addMember('Marcus Webb', { role: 'admin' }));
+  const hour = (count) => isoOf(Date.parse('2031-06-10T12:00Z') + count * HOUR);
+  const rows = Array.from({ length: 200 }, (_, load) => ({
+    row: load + 2,
+    fields: { type: 'delivery', title: `Load ${load}`, starts_at: hour(load), ends_at: hour(load + 1) },
+  }));
+  const project_id = site.project.id;
+  const { job } = await site.admin.invoke('check-import', { project_id, kind: 'requests', file_name: 'log.csv', rows });
+  await site.admin.rpc('confirm_import', { project_id, job_id: job.id }).then(runSchedule);
+  expect((await second.news()).titles).toEqual(['Needs approval: 200 bookings']);
+  expect(await inboxOf(site.admin)).toEqual([]);
 });
 
 test('someone with many parts in a request hears once, if any of their switches is on', async () => {
@@ -123,7 +153,7 @@ test('admins hear who asks to join, and that name goes with a deleted account', 
   const code = await admin.rpc('renew_join_code', { project_id: site.project.id });
   await asker.rpc('ask_to_join', { code, company: 'Redline Fire' }).then(runSchedule);
   expect((await admin.news()).pushes).toMatchObject([
-    { title: 'Asks to join: Jo Marsh · Redline Fire', data: { opens: 'join-requests' } },
+    { title: 'Asks to join: Jo Marsh', body: 'From Redline Fire', data: { opens: 'join-requests' } },
   ]);
   expect([await inboxOf(member), await inboxOf(asker)]).toEqual([[], []]);
 

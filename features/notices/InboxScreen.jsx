@@ -19,7 +19,7 @@ import { projectPath } from '@/utils/navigation';
 import { inboxRows } from './inboxRows';
 import { NoticeCard } from './NoticeCard';
 import { PushOffer } from './PermissionBanner';
-import { useMarkRead, useNotices, useRefreshNotices } from './queries';
+import { useMarkRead, useNotices, useRefreshInbox } from './queries';
 import { useOpenNotice } from './useOpenNotice';
 import { MOST_COUNTED, useUnreadNotices } from './useUnreadNotices';
 
@@ -52,7 +52,7 @@ function NoticeList({ query, onSettings }) {
   const zone = useProject().time_zone;
   const projects = useProjects().data;
   const openNotice = useOpenNotice();
-  const refresh = useRefreshNotices();
+  const refresh = useRefreshInbox();
   const [pulled, setPulled] = useState(false);
   // The stored list can outlive a membership.
   const rows = useMemo(
@@ -124,10 +124,10 @@ export function InboxScreen() {
   const project = useProject();
   const query = useNotices();
   const unread = useUnreadNotices();
-  const refresh = useRefreshNotices();
+  const refresh = useRefreshInbox();
   const inFront = useIsFocused();
   useEffect(() => {
-    if (inFront) refresh({ cancelRefetch: false });
+    if (inFront) refresh();
   }, [inFront, unread, refresh]);
 
   const openSettings = () => router.push(projectPath(project.id, 'notifications'));

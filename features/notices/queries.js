@@ -20,16 +20,20 @@ export function useNotices() {
 
 const allPages = ({ pages }) => pages.flat();
 
-export function useRefreshNotices() {
+/** Reads the person's projects again too, since a notice may be the first sign of a new one. */
+export function useRefreshInbox() {
   const queryClient = useQueryClient();
   return useCallback(
-    (options) => queryClient.invalidateQueries({ queryKey: personKey('notices') }, options),
+    () => queryClient.invalidateQueries({ queryKey: personKey() }, { cancelRefetch: false }),
     [queryClient],
   );
 }
 
 /** Takes the ids `{ first, last }`. Without `first` it marks everything up to `last`. */
 export function useMarkRead() {
-  const refresh = useRefreshNotices();
-  return useMutation({ mutationFn: (range) => api.rpc('mark_notices_read', range), onSuccess: () => refresh() });
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (range) => api.rpc('mark_notices_read', range),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: personKey('notices') }),
+  });
 }

@@ -1,6 +1,7 @@
-import { router } from 'expo-router';
+import { router, usePathname } from 'expo-router';
 import { z } from 'zod';
 import { useProjects } from '@/features/projects/queries';
+import { useEnterProject } from '@/features/shell/useEnterProject';
 import { useUser } from '@/store/UserScope';
 import { projectPath } from '@/utils/navigation';
 import { useMarkRead } from './queries';
@@ -24,12 +25,17 @@ function screenOf({ opens, request_id, date }) {
 export function useOpenNotice() {
   const user = useUser();
   const projects = useProjects().data;
+  const pathname = usePathname();
+  const enterProject = useEnterProject();
   const markRead = useMarkRead();
   return (link) => {
     const id = Number(link.notice_id);
     markRead.mutate({ first: id, last: id });
     const isOwner = projects?.some((project) => project.id === link.project_id && project.owner_id === user.id);
-    // Nothing is closed on the way, so a half-filled form is still there on going back.
-    router.navigate(link.opens === 'plan' && isOwner ? '/billing' : projectPath(link.project_id, screenOf(link)));
+    if (link.opens === 'plan' && isOwner) return router.navigate('/billing');
+    // Inside its own project nothing is closed on the way, so a half-filled form is still there on going back.
+    if (pathname.startsWith(projectPath(link.project_id, '')))
+      return router.navigate(projectPath(link.project_id, screenOf(link)));
+    enterProject(link.project_id, screenOf(link));
   };
 }

@@ -42,8 +42,12 @@ test(
     await expect(notice(page, /Unread$/)).toHaveCount(0);
     await notice(page, /^Rejected: #1 <b>Roof<\/b> units.*No crane that day.*Mill Street Clinic/).click();
     await expect(page).toHaveURL(new RegExp(`/projects/${clinic.id}/requests/${roof.id}`));
+    await expect(shownText(page, /No crane that day/).first()).toBeVisible();
     await press(page, 'Back');
-    await expect(heading(page, 'Inbox')).toBeVisible();
+    await openInbox();
+    await expect(page).toHaveURL(new RegExp(`/projects/${clinic.id}/inbox`));
+    await notice(page, /^Approved: 2 bookings/).click();
+    await expect(block(page, 'Studs')).toBeVisible();
   },
 );
 

@@ -1,6 +1,6 @@
 import { newDevice } from '../../../dev/stack/pushes.js';
 import { runSchedule } from '../../../dev/stack/scheduledRun.js';
-import { book, decide, edit, newProject } from '../../../dev/stack/sites.js';
+import { decide, edit, newProject } from '../../../dev/stack/sites.js';
 import { expect, test } from '../fixtures.js';
 import { field, press, shownText, signInByCode } from '../steps.js';
 import { heading, openPhone } from './phone.js';
@@ -27,10 +27,10 @@ test('acceptance 7: a tap on an approval push opens that project’s Approvals, 
   await page.goBack();
   await expect(field(page, 'Title')).toHaveValue('Half typed');
 
-  await book(site.admin, other, { title: 'Clinic roof' });
-  const elsewhere = await openPhone(open, site.admin, `/projects/${other.id}/approvals`);
-  await expect(shownText(elsewhere.page, 'Clinic roof').first()).toBeVisible();
+  const elsewhere = await openPhone(open, site.admin, `/projects/${other.id}/requests/new`);
+  await field(elsewhere.page, 'Title').fill('Clinic roof');
   await elsewhere.tap(here);
+  await press(elsewhere.page, 'Discard');
   await expect(elsewhere.page).toHaveURL(at(site.path('approvals')));
   await expect(shownText(elsewhere.page, 'Stair flights').first()).toBeVisible();
   await elsewhere.page.getByRole('link', { name: /^Inbox/ }).click();
@@ -45,6 +45,9 @@ test('acceptance 7: so does a tap that starts the app, also through a sign-in', 
   const cold = await openPhone(open, site.admin, '/', { lastTap });
   await expect(heading(cold.page, 'Approvals')).toBeVisible();
   await expect(cold.page).toHaveURL(at(site.path('approvals')));
+  // The second start heads for the last project's calendar.
+  await cold.page.goto('/');
+  await expect(heading(cold.page, 'Approvals')).toBeVisible();
 
   const signedOut = await openPhone(open, null, '/', { lastTap });
   await signInByCode(signedOut.page, site.admin.email);

@@ -86,8 +86,7 @@ function remarkOf(notice, whenAndWhere) {
 }
 
 function aboutTheProject({ kind, name = 'Someone', company, days, project_name }) {
-  if (kind === 'join_asked')
-    return { subject: dotted(name, company), remark: 'They see nothing until an admin lets them in.' };
+  if (kind === 'join_asked') return { subject: name, remark: company && `From ${company}` };
   if (kind === 'trial_ending') {
     return {
       subject: days === 1 ? '1 day left' : `${days} days left`,

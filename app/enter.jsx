@@ -1,0 +1,1 @@
+export { EnterProject as default } from '@/features/shell/EnterProject';
