@@ -5,11 +5,12 @@ import { SectionScreen } from '@/components/shell/SectionScreen';
 import { adminsOnly } from '@/features/shell/adminsOnly';
 import { useProject } from '@/store/project';
 import { projectPath } from '@/utils/navigation';
+import { loadScreens } from './loadScreens';
 
 // A query rather than React.lazy, which would remember a load that failed for want of a signal, and never try again.
 const screensQuery = {
   queryKey: ['code', 'reports'],
-  queryFn: () => import('./screens').catch((cause) => Promise.reject(new Unreachable(cause))),
+  queryFn: () => loadScreens().catch((cause) => Promise.reject(new Unreachable(cause))),
   meta: { fleeting: true },
   staleTime: Infinity,
   structuralSharing: false,
