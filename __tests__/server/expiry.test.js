@@ -34,7 +34,15 @@ beforeAll(async () => {
     fields: { gate_id: site.gateB, starts_at, ends_at, reason: 'Wind' },
   });
   await admin.rpc('invite_people', { project_id, emails: [invited.email], role: 'member' });
+  const sheet = {
+    kind: 'gates',
+    file_name: 'gates.csv',
+    rows: [{ row: 2, fields: { name: 'Gate C' } }],
+    error_rows: 0,
+  };
   known = {
+    ...sheet,
+    job_id: (await admin.rpc('preview_import', { project_id, ...sheet })).job.id,
     project_id,
     closure_id,
     request_id: request.id,
@@ -81,7 +89,8 @@ test('every write is refused, and no function changes the project', async () => 
 
 test('nobody new can join', async () => {
   const [{ id }] = await invited.rpc('list_my_invitations');
-  expect(await outcomeOf(asker.rpc('ask_to_join', { code: known.code, company: 'Apex' }))).toBe('plan_expired');
+  expect(await asker.rpc('ask_to_join', { code: known.code, company: 'Apex' })).toBeNull();
+  expect(await asker.rpc('list_my_join_requests')).toEqual([]);
   expect(await outcomeOf(invited.rpc('answer_invitation', { invitation_id: id, accept: true }))).toBe('plan_expired');
 });
 

@@ -16,56 +16,46 @@ const LOOKS = {
   expired: { box: 'bg-dangerTint', tone: 'danger', icon: 'lock-closed' },
 };
 
-function wordsFor({ plan, trial_days_left }, owner) {
-  const stillWorks = 'Everyone can still read it, and admins can run reports and export.';
-  if (plan === 'expired') {
-    return {
-      toOwner: 'Read-only: your plan has ended',
-      toOthers: `Read-only until ${owner} upgrades`,
-      title: 'This project is read-only',
-      text: `Its plan has ended, and only ${owner} can upgrade it. Nothing is lost. ${stillWorks}`,
-    };
-  }
-  const left = `${countOf(trial_days_left, 'day')} of trial left`;
-  return {
-    toOwner: left,
-    toOthers: `${left}. Ask ${owner}`,
-    title: left,
-    text: `After that this project is read-only until ${owner} upgrades. ${stillWorks}`,
-  };
-}
-
-function Line({ project }) {
-  const mine = project.owner_id === useUser().id;
-  const { toOwner, toOthers, title, text } = wordsFor(
-    project,
-    useMember(project.owner_id)?.display_name ?? 'the owner',
-  );
-  const { box, tone, icon } = LOOKS[project.plan];
+function Line({ plan, text, action, onPress }) {
+  const { box, tone, icon } = LOOKS[plan];
   return (
     <Touch
-      aria-label={mine ? `${toOwner}. Upgrade` : toOthers}
-      onPress={() => (mine ? router.push('/billing') : ask({ title, text, confirm: 'OK', cancel: null }))}
+      aria-label={`${text}. ${action}`}
+      onPress={onPress}
       className={`min-h-12 flex-row items-center gap-2 px-4 md:px-6 ${box}`}
     >
       <Icon name={icon} size={18} tone={tone} />
       <Text size="small" tone={tone} numberOfLines={1} className="flex-1">
-        {mine ? toOwner : toOthers}
+        {text}
       </Text>
-      {mine ? (
-        <Text size="small" weight="bold" tone={tone}>
-          Upgrade
-        </Text>
-      ) : (
-        <Icon name="information-circle-outline" size={20} tone={tone} />
-      )}
+      <Text size="small" weight="bold" tone={tone}>
+        {action}
+      </Text>
     </Touch>
   );
 }
 
-/** One line about the plan of the account that owns the open project: for admins as its trial ends, then for everyone. */
+function WhoCanUpgrade({ ownerId }) {
+  const owner = useMember(ownerId)?.display_name ?? 'the owner';
+  const explain = () =>
+    ask({
+      title: 'This project is read-only',
+      text: `Its plan has ended, and only ${owner} can upgrade it. Nothing is lost: everyone can still read it, and admins can run reports and export.`,
+      confirm: 'OK',
+      cancel: null,
+    });
+  return <Line plan="expired" text={`Read-only until ${owner} upgrades`} action="Why?" onPress={explain} />;
+}
+
+/** One line about the open project's plan: for its owner as the trial ends, and for everyone once it has ended. */
 export function PlanBanner() {
-  const project = useProject();
-  const ending = project.plan === 'trial' && project.role === 'admin' && project.trial_days_left <= FIRST_WARNING_DAYS;
-  return project.plan === 'expired' || (ending && !project.archived) ? <Line project={project} /> : <ArchivedBanner />;
+  const { plan, owner_id, archived, trial_days_left } = useProject();
+  const mine = owner_id === useUser().id;
+  const upgrade = { plan, action: 'Upgrade', onPress: () => router.push('/billing') };
+
+  if (plan === 'expired')
+    return mine ? <Line text="Read-only: your plan ended" {...upgrade} /> : <WhoCanUpgrade ownerId={owner_id} />;
+  if (archived) return <ArchivedBanner />;
+  const ending = mine && plan === 'trial' && trial_days_left <= FIRST_WARNING_DAYS;
+  return ending ? <Line text={`${countOf(trial_days_left, 'day')} of trial left`} {...upgrade} /> : null;
 }

@@ -42,14 +42,14 @@ export function useDeleteProject(project) {
 
 /** Deletes the account, and then everything that this device holds for it. */
 export function useDeleteAccount() {
-  const { outbox, remembered, forgetCache } = useUserScope();
+  const { outbox, remembered, cache } = useUserScope();
   return useMutation({
     async mutationFn() {
       await api.rpc('delete_my_account');
       leaveToProjects();
       await signOut();
       toast('Your account is deleted.');
-      await forgetCache();
+      await cache.forget();
       for (const item of outbox.store.getState().items) await outbox.discard(item.id);
       for (const key of Object.keys(remembered.store.getState())) await remembered.set(key, undefined);
     },

@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { read, utils } from 'xlsx';
 import { newPerson } from '../../../dev/stack/people.js';
 import { endTrial, setTrialHours } from '../../../dev/stack/plans.js';
+import { tickSchedule } from '../../../dev/stack/scheduledRun.js';
 import { edit, newProject } from '../../../dev/stack/sites.js';
 import { STORE_RECEIPTS_KEY, STORE_STATE_KEY, testReceipt } from '../../../dev/stand-ins/gateways/testStore.js';
 import { outcomeOf } from '../../../dev/testing/refusals.js';
@@ -66,7 +67,7 @@ test('work refused at expiry and a receipt paid for with no signal are both kept
   await regainSignal();
   await expect(page.getByRole('button', { name: /^Not sent/ })).toBeVisible();
 
-  await press(page, 'Read-only: your plan has ended. Upgrade');
+  await press(page, 'Read-only: your plan ended. Upgrade');
   await press(page, 'Upgrade');
   await button(page, 'Subscribe').waitFor();
   regainSignal = await loseSignal(page);
@@ -101,18 +102,22 @@ test('a purchase is restored on a new phone, and a build with no store says so',
   await expect(paidPlan(page)).toBeVisible();
 });
 
-test("admins are warned as the owner's trial ends, and then everyone is told who can upgrade", async ({
+test('the owner and the admins are warned as the trial ends, and then everyone is told who can upgrade', async ({
   site,
   open,
 }) => {
   const otherAdmin = await site.addMember('Luis Romero', { role: 'admin' });
   await Promise.all([setTrialHours(site.admin, 60), endTrial(site.member)]);
-  const [admin, member] = await Promise.all([otherAdmin, site.member].map((person) => open(person, site.path('more'))));
-  await expect(button(admin, '3 days of trial left. Ask Dana Ortiz')).toBeVisible();
-  await button(member, 'Team').waitFor();
+  const [owner, member] = await Promise.all([site.admin, site.member].map((person) => open(person, site.path('more'))));
+  await expect(button(owner, '3 days of trial left. Upgrade')).toBeVisible();
+  await member.getByRole('link', { name: 'Team' }).waitFor();
   await expect(shownText(member, /trial|Read-only/)).toHaveCount(0);
 
+  const isWarned = async (person) => /trial/.test(JSON.stringify(await person.rpc('list_notices')));
+  const warned = () => Promise.all([site.admin, otherAdmin, site.member].map(isWarned));
+  await expect.poll(() => tickSchedule().then(warned)).toEqual([true, true, false]);
+
   await endTrial(site.admin);
-  await press(member, 'Read-only until Dana Ortiz upgrades');
+  await press(member, 'Read-only until Dana Ortiz upgrades. Why?');
   await expect(shownText(member, 'only Dana Ortiz can upgrade it')).toBeVisible();
 });

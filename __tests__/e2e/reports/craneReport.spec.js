@@ -19,7 +19,7 @@ test('acceptance 11: picks of 30, 45 and 60 minutes show as 135 on Crane 1', asy
     await complete(site.admin, request, request.starts_at, isoOf(msOf(request.starts_at) + took * MINUTE));
   }
   const page = await open(site.admin, site.path('more'));
-  await press(page, 'Crane report');
+  await page.getByRole('link', { name: 'Crane report' }).click();
   await expect(craneCard(page, 'Crane 1')).toContainText(/^Crane 1\s*135 min/);
   await expect(craneCard(page, 'Crane 1').getByRole('row')).toHaveText([/PlannedActual$/, /6030$/, /6045$/, /6060$/]);
 });

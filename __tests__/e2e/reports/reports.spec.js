@@ -77,9 +77,9 @@ test('a long chart shows ten and the rest, and a bar leads to its bookings and b
 
 test('the charts are fetched when first opened, and again after a load that failed', async ({ site, open }) => {
   const page = await open(site.admin, site.path('more'));
-  await button(page, 'Reports').waitFor();
+  await page.getByRole('link', { name: 'Reports' }).waitFor();
   await page.route('**/*.js', (route) => route.abort('internetdisconnected'));
-  await press(page, 'Reports');
+  await pick(page, 'link', 'Reports');
   await expect(shownText(page, 'Not on this device yet')).toBeVisible();
   await page.unroute('**/*.js');
   await press(page, 'Retry');
