@@ -116,7 +116,7 @@ returns jsonb language sql stable security definer set search_path = '' as $$
   where i.email = (select private.verified_email()) and not p.archived
 $$;
 
--- Answers the project's id.
+-- Answers the project's id to someone who accepts.
 create function public.answer_invitation(p_invitation_id uuid, p_accept boolean)
 returns uuid language plpgsql security definer set search_path = '' as $$
 declare
@@ -130,11 +130,10 @@ begin
     delete from public.invitations where id = p_invitation_id returning * into invitation;
   end if;
   if invitation.id is null then perform private.refuse(404, 'invitation_gone'); end if;
-  if p_accept then
-    perform private.add_member(invitation.project_id, auth.uid(), invitation.role, invitation.company);
-    -- Only a member can ask whether the project takes writes. A refusal undoes the joining.
-    perform private.begin_write(invitation.project_id);
-  end if;
+  if not p_accept then return null; end if;
+  perform private.add_member(invitation.project_id, auth.uid(), invitation.role, invitation.company);
+  -- Only a member can ask whether the project takes writes. A refusal undoes the joining.
+  perform private.begin_write(invitation.project_id);
   return invitation.project_id;
 end $$;
 

@@ -10,12 +10,7 @@ begin
   ) then
     perform private.refuse(409, 'last_admin');
   end if;
-  if exists (
-    select from public.projects p join public.accounts a on a.id = p.account_id
-    where p.id = p_project_id and a.owner_id = p_user_id
-  ) then
-    perform private.refuse(409, 'owner_stays');
-  end if;
+  if private.owner_of(p_project_id) = p_user_id then perform private.refuse(409, 'owner_stays'); end if;
 end $$;
 
 create function public.update_member(p_project_id uuid, p_user_id uuid, p_fields jsonb)

@@ -1,5 +1,5 @@
 import { seedMembers } from '../../../dev/stack/bulk.js';
-import { sql } from '../../../dev/stack/database.js';
+import { endTrial, setTrialHours } from '../../../dev/stack/plans.js';
 import { loseSignal } from '../../../dev/testing/signal.js';
 import { expect, test } from '../fixtures.js';
 import { block, button, choose, dialog, field, fillRequest, press, shownText } from '../steps.js';
@@ -67,7 +67,7 @@ test('the last of 5,000 on a trial is found, is picked and books, though their o
 }) => {
   await seedMembers(site, 4997);
   const zoe = await site.addMember('Zoë Zylstra');
-  await sql('update public.accounts set trial_ends_at = now() where owner_id = $1', [zoe.id]);
+  await Promise.all([endTrial(zoe), setTrialHours(site.admin, 48)]);
 
   const admin = await open(site.admin, site.path('team'));
   await expect(shownText(admin, '5,000 people')).toBeVisible();

@@ -1,6 +1,7 @@
 import { seedMembers } from '@/dev/stack/bulk';
 import { sql } from '@/dev/stack/database';
 import { newPerson } from '@/dev/stack/people';
+import { endTrial } from '@/dev/stack/plans';
 import { newSite } from '@/dev/stack/sites';
 import { outcomeOf, tally } from '@/dev/testing/refusals';
 
@@ -13,7 +14,6 @@ const call = (person, name, args) => person.rpc(name, { project_id: site.project
 const update = (admin, person, fields) => call(admin, 'update_member', { user_id: person.id, fields });
 const remove = (admin, person) => call(admin, 'remove_member', { user_id: person.id });
 const namesOf = async (search) => (await call(site.admin, 'search_people', search)).map((one) => one.display_name);
-const endTrial = (person) => sql('update public.accounts set trial_ends_at = now() where owner_id = $1', [person.id]);
 
 test('an admin sets role, company and equipment, and the search follows', async () => {
   await update(site.admin, site.member, { company: ' Skyhook Crâne ', operator_of: [site.crane, site.crane] });
