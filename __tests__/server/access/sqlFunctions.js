@@ -126,8 +126,9 @@ const REQUESTS = {
     MEMBERS,
     onRequest(({ starts_at, ends_at }) => ({ actual_start: starts_at, actual_end: ends_at })),
   ],
-  ask_to_cancel: [MEMBERS, onRequest(none)],
-  drop_cancel: [MEMBERS, onRequest((request, mine) => askToCancel(mine, request).then(none))],
+  // An admin voids, and has nobody to ask.
+  ask_to_cancel: [['member'], onRequest(none)],
+  drop_cancel: [MEMBERS, async ({ site }) => operationOn(await askToCancel(site.member, await site.book()))],
   search_requests: [MEMBERS, inProject(() => ({ query: 'vault' }))],
   requests_hit: [
     MEMBERS,
@@ -205,7 +206,7 @@ const SECRET_KEY_ONLY = {
     NOBODY,
     (_, mine) => ({ owner_id: mine.id, subscription_id: 'mine', receipt: 'made up', paid_until: SPAN.ends_at }),
   ],
-  end_subscription: [NOBODY, () => ({ subscription_id: 'mine' })],
+  end_subscription: [NOBODY, () => ({ subscription_id: 'mine', paid_until: SPAN.ends_at })],
 };
 
 export const SQL_FUNCTIONS = {

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { basename, dirname } from 'node:path';
+import { dirname } from 'node:path';
 import { sql } from '@/dev/stack/database';
 import { operationOn } from '@/dev/stack/sites';
 import { MEMBERS, NOBODY, newStage, onlyFor, outcomesFor } from './stage';
@@ -10,7 +10,7 @@ const FILE = Buffer.from('file');
 const OPERATIONS = {
   download: async (bucket, path) => (await bucket.download(path)).data,
   sign: async (bucket, path) => (await bucket.createSignedUrl(path, 60)).data,
-  list: async (bucket, path) => (await bucket.list(dirname(path))).data?.some(({ name }) => name === basename(path)),
+  list: async (bucket, path) => (await bucket.list(dirname(path))).data?.some(({ name }) => path.endsWith(name)),
   write: async (bucket, path) => (await bucket.upload(path, FILE, { contentType: 'image/jpeg', upsert: true })).data,
   remove: async (bucket, path) => (await bucket.remove([path])).data?.length,
   'open by a public link': async (bucket, path) => (await fetch(bucket.getPublicUrl(path).data.publicUrl)).ok,

@@ -31,8 +31,8 @@ test('an archived project is silent, even about what happened just before, and c
   const request = await site.book();
   // In one transaction, or another test's run of the schedule could come between the two.
   await sql(
-    `select set_config('request.jwt.claims', $1, true), public.decide_request($2, 'approve', $3), public.set_archived($4, true)`,
-    [JSON.stringify({ sub: site.admin.id }), request.id, request.updated_at, site.project.id],
+    `select set_config('request.jwt.claim.sub', $1, true), public.decide_request($2, 'approve', $3), public.set_archived($4, true)`,
+    [site.admin.id, request.id, request.updated_at, site.project.id],
   );
   await runSchedule();
 
