@@ -24,7 +24,7 @@ export function conflictHeadline(request, conflicts, site) {
 export const conflictLine = (conflict, zone) =>
   isClosure(conflict)
     ? dotted(`Closed: ${conflict.reason}`, formatClosureSpan(conflict, zone))
-    : dotted(nameOfRequest(conflict), conflict.company, formatHours(conflict.starts_at, conflict.ends_at, zone));
+    : dotted(nameOfRequest(conflict), formatHours(conflict.starts_at, conflict.ends_at, zone), conflict.company);
 
 /** Names what a request conflicts with, over its children, such as FreeSlots. It draws nothing without a conflict. */
 export function ConflictNotice({ request, conflicts, ...banner }) {

@@ -2,17 +2,34 @@ import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
-import { Chip } from '@/components/Chip';
 import { Dialog } from '@/components/Dialog';
 import { DateRow } from '@/components/form/DateRow';
 import { closeUnlessTyped } from '@/components/form/useLeaveGuard';
 import { Text } from '@/components/Text';
+import { Touch } from '@/components/Touch';
 import { SiteTimeNote } from '@/features/requests/form/SiteTimeNote';
 import { countOf, formatShortDate } from '@/utils/format';
 import { PlannedDate } from './PlannedDate';
 import { WEEK, isClashing, longWeekday, shortWeekday, tallyWords } from './repeatWords';
 
 const toggled = (list, item) => (list.includes(item) ? list.filter((other) => other !== item) : [...list, item]);
+
+// Narrower than a Chip, so that the week fits on one line.
+function Weekday({ day, chosen, onPress }) {
+  return (
+    <Touch
+      role="checkbox"
+      aria-checked={chosen}
+      aria-label={longWeekday(day)}
+      onPress={onPress}
+      className={`min-h-12 min-w-12 grow items-center justify-center rounded-md px-1 ${chosen ? 'bg-strong' : 'bg-fill'}`}
+    >
+      <Text size="small" weight="semibold" tone={chosen ? 'onStrong' : 'text'}>
+        {shortWeekday(day)}
+      </Text>
+    </Touch>
+  );
+}
 
 /** Chooses a repeat's weekdays and its end, over a preview of the `plan` that they make. */
 export function RepeatDialog({ repeat, plan, onChange, onDone, onRemove, onClose }) {
@@ -36,13 +53,12 @@ export function RepeatDialog({ repeat, plan, onChange, onDone, onRemove, onClose
         <View
           role="group"
           aria-label="Weekdays"
-          className="flex-row flex-wrap gap-2 border-b border-line px-4 pb-3 pt-1"
+          className="flex-row flex-wrap gap-1 border-b border-line px-3 pb-3 pt-1"
         >
           {WEEK.map((day) => (
-            <Chip
+            <Weekday
               key={day}
-              label={shortWeekday(day)}
-              aria-label={longWeekday(day)}
+              day={day}
               chosen={repeat.weekdays.includes(day)}
               onPress={() => change({ weekdays: toggled(repeat.weekdays, day) })}
             />

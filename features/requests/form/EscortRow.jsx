@@ -23,7 +23,7 @@ export function EscortRow({ form, original }) {
   // A copy or a draft can name someone who has since left, whom the server would refuse.
   const hasLeft = Boolean(useMember(escortId)?.removed_at) && escortId !== original?.escort_id;
   useEffect(() => {
-    if (hasLeft) form.setValue('escort_id', null);
+    if (hasLeft) fillIn(form, { escort_id: null });
   }, [hasLeft, form]);
 
   return (

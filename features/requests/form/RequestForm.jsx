@@ -14,6 +14,7 @@ import { DraftNotice } from './DraftNotice';
 import { requestResolver } from './formValues';
 import { RequestFields } from './RequestFields';
 import { SaveButtons } from './SaveButtons';
+import { ConflictReminder } from './SlotWarnings';
 import { useDraft } from './useDraft';
 import { useRecents } from './useRecents';
 
@@ -61,6 +62,7 @@ export function RequestForm({ title, action, backTo, opening, original, onSave, 
         <>
           {Object.keys(errors).length > 0 && <Banner kind="danger" text="Check what is marked in red above." />}
           <FailureBanner error={lock || failure} />
+          <ConflictReminder form={form} original={original} />
           <SaveButtons
             form={form}
             original={original}

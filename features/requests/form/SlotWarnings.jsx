@@ -1,9 +1,12 @@
 import { useWatch } from 'react-hook-form';
+import { View } from 'react-native';
 import { planSeries } from '#rules/series';
 import { isInWorkHours, resolveSpan, typedSpan } from '#rules/span';
 import { msOf } from '#rules/time';
 import { Banner } from '@/components/Banner';
 import { fillIn } from '@/components/form/fillIn';
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
 import { useProject } from '@/store/project';
 import { formatTimeRange } from '@/utils/format';
 import { ConflictNotice } from '../ConflictNotice';
@@ -31,35 +34,59 @@ function DraftConflicts({ draft, onPick }) {
   );
 }
 
-/** Warns, while the times, the gate and the equipment are being chosen. Nothing here stops a save. */
-export function SlotWarnings({ form, original }) {
-  const project = useProject();
-  const zone = project.time_zone;
+/** The slot that the form holds now, or null while its times make none. A repeat may not book the form's own date. */
+function useTypedSlot(form, original) {
+  const zone = useProject().time_zone;
   const [date, start, end, gate_id, equipment_ids, repeat] = useWatch({
     control: form.control,
     name: ['date', 'start', 'end', 'gate_id', 'equipment_ids', 'repeat'],
   });
   const span = resolveSpan({ date, start, end }, zone, { keep: original });
   if (span.problem) return null;
+  const isBooked = !repeat || planSeries({ date, start, end }, repeat, zone).booked[0]?.date === date;
+  return { id: original?.id, ...span, gate_id, equipment_ids, isBooked };
+}
 
-  const booksThisDate = !repeat || planSeries({ date, start, end }, repeat, zone).booked[0]?.date === date;
-  const isOver = booksThisDate && span.ends_at !== original?.ends_at && msOf(span.ends_at) < Date.now();
+/** Warns, while the times, the gate and the equipment are being chosen. Nothing here stops a save. */
+export function SlotWarnings({ form, original }) {
+  const project = useProject();
+  const slot = useTypedSlot(form, original);
+  if (!slot) return null;
+
+  const take = (free) => fillIn(form, typedSpan(free.starts_at, free.ends_at, project.time_zone));
+  const isOver = slot.isBooked && slot.ends_at !== original?.ends_at && msOf(slot.ends_at) < Date.now();
+  const hours = formatTimeRange(project.work_start, project.work_end);
   return (
     <>
-      {booksThisDate && (
-        <DraftConflicts
-          draft={{ id: original?.id, ...span, gate_id, equipment_ids }}
-          onPick={(slot) => fillIn(form, typedSpan(slot.starts_at, slot.ends_at, zone))}
-        />
-      )}
-      {!isInWorkHours(span, project) && (
+      {slot.isBooked && <DraftConflicts draft={slot} onPick={take} />}
+      {!isInWorkHours(slot, project) && (
         <Banner
           icon="moon-outline"
-          text={`This is outside work hours (${formatTimeRange(project.work_start, project.work_end)}). You can still book it.`}
+          title="This is outside work hours"
+          text={`The site works ${hours}. You can still book it.`}
           className={SPACED}
         />
       )}
       {isOver && <Banner icon="hourglass-outline" text="This time has already passed." className={SPACED} />}
     </>
   );
+}
+
+function Reminder({ draft }) {
+  const { conflicts } = useConflictCheck(draft);
+  if (!conflicts?.length) return null;
+  return (
+    <View className="flex-row items-center justify-center gap-1.5">
+      <Icon name="warning" size={16} tone="warning" />
+      <Text size="small" weight="semibold" tone="warning" className="shrink">
+        This slot is not free
+      </Text>
+    </View>
+  );
+}
+
+/** One line for beside the save button, since on a small phone the warning itself can be scrolled out of sight. */
+export function ConflictReminder({ form, original }) {
+  const slot = useTypedSlot(form, original);
+  return slot?.isBooked ? <Reminder draft={slot} /> : null;
 }

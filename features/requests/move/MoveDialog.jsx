@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { SLOT_FIELDS } from '#rules/request';
 import { Button } from '@/components/Button';
 import { Dialog } from '@/components/Dialog';
@@ -30,13 +30,14 @@ export function MoveDialog({ request, onClose }) {
 
   return (
     <Dialog
+      tall
       title={`Move ${nameOfRequest(original)}`}
       onClose={closeUnlessTyped(form.formState.isDirty, onClose)}
       footer={<Button main label="Move booking" busy={busy} disabled={!form.formState.isDirty} onPress={submit} />}
     >
-      <View className="-mx-4">
+      <ScrollView>
         <SlotFields form={form} original={original} />
-      </View>
+      </ScrollView>
     </Dialog>
   );
 }
