@@ -77,7 +77,7 @@ function Actions({ request, row, changeable, onReply, onEdit }) {
       />
       {isMine && changeable && (
         <>
-          <Action text="Edit" label="Edit comment" icon="pencil-outline" onPress={() => onEdit(comment)} />
+          <Action text="Edit" label="Edit comment" icon="create-outline" onPress={() => onEdit(comment)} />
           <Action text="Delete" label="Delete comment" icon="trash-outline" onPress={remove} />
         </>
       )}

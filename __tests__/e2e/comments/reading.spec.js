@@ -16,14 +16,14 @@ test("unread comments are counted on the calendar, and cleared on all of a perso
   const day = site.path(`calendar?date=${site.date}&at=09:00`);
   const [phone, tablet] = await Promise.all([open(site.member, day), open(site.member, day)]);
   for (const body of ['Which floor?', 'And how many lifts?']) await comment(site.admin, request, body);
-  for (const page of [phone, tablet]) await expect(block(page, 'Drywall')).toHaveAccessibleName(/2 unread/);
+  for (const page of [phone, tablet]) await expect(block(page, 'Drywall')).toHaveAccessibleName(/2 new comments/);
 
   await block(phone, 'Drywall').click();
   await expect(newLine(phone)).toBeInViewport();
   await expect.poll(() => site.member.rpc('sync_read_marks', { project_id: site.project.id })).toEqual({});
   await expect(newLine(phone)).toBeVisible();
   await press(phone, 'Back');
-  await expect(block(phone, 'Drywall')).not.toHaveAccessibleName(/unread/);
+  await expect(block(phone, 'Drywall')).not.toHaveAccessibleName(/new comment/);
 
   await block(tablet, 'Drywall').click();
   await expect(entry(tablet, 'Which floor?')).toBeVisible();
