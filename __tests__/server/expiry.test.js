@@ -89,7 +89,7 @@ test('every write is refused, and no function changes the project', async () => 
 
 test('nobody new can join', async () => {
   const [{ id }] = await invited.rpc('list_my_invitations');
-  expect(await asker.rpc('ask_to_join', { code: known.code, company: 'Apex' })).toBeNull();
+  expect(await asker.rpc('ask_to_join', { code: known.code, company: 'Apex' })).toBe(false);
   expect(await asker.rpc('list_my_join_requests')).toEqual([]);
   expect(await outcomeOf(invited.rpc('answer_invitation', { invitation_id: id, accept: true }))).toBe('plan_expired');
 });
