@@ -6,10 +6,10 @@ import { TEST_LOGINS } from '../demo/people.js';
 import { serveApp } from '../expo.js';
 import { ScriptError, fingerprint, importFolder, inRoot } from '../shell.js';
 import { sql } from '../stack/database.js';
-import { newPerson, signIn } from '../stack/people.js';
-import { newProject } from '../stack/sites.js';
+import { signIn } from '../stack/people.js';
 import { startTestStack } from '../stack/testStack.js';
 import { openAs } from '../testing/browserSession.js';
+import { showShot, sitesForShots } from '../testing/shots.js';
 
 const OPTIONS = {
   width: { type: 'string', multiple: true, default: ['390', '1440'] },
@@ -48,11 +48,7 @@ async function shoot(browser, baseURL, shot, width, colorScheme) {
   page.on('pageerror', (error) => problems.push(error.message));
   page.on('console', (line) => line.type() === 'error' && console.warn(line.text()));
   try {
-    await page.goto(shot.path);
-    await page.getByRole('heading').first().waitFor();
-    await shot.act?.(page);
-    await page.getByRole('progressbar', { name: 'Loading' }).first().waitFor({ state: 'hidden' });
-    await page.evaluate(() => document.fonts.ready);
+    await showShot(page, shot);
     await page.waitForTimeout(300);
   } catch (error) {
     problems.push(error.message);
@@ -64,20 +60,12 @@ async function shoot(browser, baseURL, shot, width, colorScheme) {
   if (problems.length) throw new ScriptError(problems.join('\n'));
 }
 
-/**
- * Each file of dev/screens exports a function that takes `{ demo, empty }` and gives shots:
- * `{ name, person, path, act? }`. Words on the command line choose files, or shots by name.
- */
+/** Words on the command line choose files of dev/screens, or shots by name. */
 export default async function screenshots(args) {
   const { values, positionals: wanted } = parseArgs({ args, options: OPTIONS, allowPositionals: true });
   const baseURL = await serveApp(await startTestStack());
   const browser = await launchChromium();
-  const withPath = (site) => ({ ...site, path: (screen) => `/projects/${site.project.id}/${screen}` });
-  const admin = await newPerson('Alex Rivera');
-  const sites = {
-    demo: withPath(await demoSite()),
-    empty: withPath({ admin, project: await newProject(admin, { name: 'Mill Street Clinic' }) }),
-  };
+  const sites = await sitesForShots(await demoSite());
 
   const areas = await importFolder('dev/screens');
   const onlyAreas = wanted.every((word) => areas.some((area) => area.name === word));

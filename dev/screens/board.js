@@ -27,7 +27,7 @@ export default async function board({ demo, empty }) {
     { name: 'setup-empty', person: empty.admin, path: empty.path('site-setup') },
     { name: 'equipment', person: admin, path: demo.path('setup/equipment'), act: press('Crane 1') },
     { name: 'gates-empty', person: empty.admin, path: empty.path('setup/gates') },
-    { name: 'day', person: admin, path: demo.path('calendar') },
+    { name: 'day', person: admin, path: demo.path('') },
     { name: 'request-new', person: foreman, path: demo.path('requests/new') },
     { name: 'request-edit', person: admin, path: demo.path(`requests/${clash.id}/edit`) },
     { name: 'request-pending', person: admin, path: demo.path(`requests/${clash.id}`) },

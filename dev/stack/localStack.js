@@ -92,10 +92,16 @@ export async function localStack(name, port) {
     await untilReady(stackAddress());
   }
 
+  async function restart() {
+    await cli(['stop']);
+    await cli(['start']);
+    await untilReady(stackAddress());
+  }
+
   /** Starts the fakes. `live` is for a person at the app: they then run on a timer and print what they do. */
   async function startServices(address, { live = false } = {}) {
     for (const service of services) onExit(await service.start({ ...address, live }));
   }
 
-  return { cli, start, migrate, startServices };
+  return { cli, start, migrate, restart, startServices };
 }

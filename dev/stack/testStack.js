@@ -28,7 +28,7 @@ export function startTestStack() {
     const address = await stack.start({ keepRunning: Boolean(process.env.GATEBOARD_KEEP_STACK) });
     await matchMigrations(stack);
     await stack.startServices(address);
-    return { ...address, cli: stack.cli };
+    return { ...address, cli: stack.cli, restart: stack.restart };
   })();
   return started;
 }

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { requestSchema } from '#rules/request';
 import { resolveSpan } from '#rules/span';
 import { datesFrom } from '#rules/time';
+import { newComment } from '../../features/comments/commentWrites.js';
 import { creation, edit } from '../../features/requests/requestWrites.js';
 import { dependentsOf } from '../../store/outbox/dependencies.js';
 import { seededRandom } from '../seededRandom.js';
@@ -22,6 +23,7 @@ function randomWrite({ random, project, dates }, person, shown, tag) {
     return creation({ id: randomUUID(), projectId: project.id, userId: person.id, fields });
   }
   const request = random.pick(shown);
+  if (random.chance(0.5)) return newComment(request, { body: tag });
   return edit(request, { notes: tag, ...(random.chance(0.3) && span) });
 }
 
@@ -29,6 +31,7 @@ async function countsOnServer(project) {
   const rows = await sql(
     `select tag, count(*)::int from (
        select title as tag from public.requests where project_id = $1
+       union all select body from public.comments where project_id = $1
        union all select details #>> '{changes,notes,to}' from public.events where project_id = $1 and kind = 'edited'
      ) tags group by tag`,
     [project.id],
@@ -53,7 +56,7 @@ export async function runWithFaults({ writes, seed }) {
     await site.addMember('Jo Marsh', { role: 'admin' }),
     await site.addMember('Lee Park', { role: 'admin' }),
   ];
-  const devices = people.map((person) => faultyDevice({ ...run, person, happens }));
+  const devices = people.map((person) => faultyDevice({ ...run, person, happens, retryDelay: () => 5 }));
   const accepted = [];
   const notSent = new Set();
   let tried = 0;
@@ -67,13 +70,13 @@ export async function runWithFaults({ writes, seed }) {
     return app.items().length;
   }
   const queueDownTo = (device, length) =>
-    waitFor(async () => (await device.use(tidy)) <= length, 'a queue to drain', PATIENCE_MS);
+    waitFor(async () => (await device.inApp(tidy)) <= length, 'a queue to drain', PATIENCE_MS);
 
   async function work(device) {
     while (accepted.length < writes) {
       const tag = `Write ${++tried}`;
       const add = (app) => app.outbox.add({ ...randomWrite(run, device.person, app.shown(), tag), tag });
-      if (await device.use(add)) accepted.push(tag);
+      if (await device.inApp(add)) accepted.push(tag);
       await queueDownTo(device, LONGEST_QUEUE);
     }
     await queueDownTo(device, 0);
@@ -82,7 +85,7 @@ export async function runWithFaults({ writes, seed }) {
   try {
     await Promise.all(devices.map(work));
     faulty = false;
-    const views = await Promise.all(devices.map((device) => device.use((app) => app.sync().then(app.shown))));
+    const views = await Promise.all(devices.map((device) => device.inApp((app) => app.sync().then(app.shown))));
     const truth = await site.admin.readAll((db) => db.from('requests').select(), {
       sortBy: 'starts_at',
       key: 'number',

@@ -27,7 +27,7 @@ function dayQuery(api, project, date) {
 }
 
 /** `happens(fault)` is asked at each step whether a 'restart', a 'lostCall' or a 'lostAnswer' strikes there. */
-export function faultyDevice({ person, project, dates, happens }) {
+export function faultyDevice({ person, project, dates, happens, retryDelay }) {
   const disk = memoryStorage();
   const device = { person };
 
@@ -86,7 +86,7 @@ export function faultyDevice({ person, project, dates, happens }) {
       newId: randomUUID,
       send: (item) => callSqlFunction(api, item),
       settle: sync,
-      retryDelay: () => 5,
+      retryDelay,
     });
 
     async function open() {
@@ -110,7 +110,7 @@ export function faultyDevice({ person, project, dates, happens }) {
 
     const opening = open();
     /** Does something in the open app. It gives undefined if the app died first. */
-    device.use = (act) => Promise.race([death, opening.then(act)]);
+    device.inApp = (act) => Promise.race([death, opening.then(act)]);
     device.close = close;
   }
 

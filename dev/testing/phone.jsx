@@ -34,7 +34,9 @@ export async function openApp(person, path) {
 /** The last match, because a dialog comes after the screen under it. */
 const topmost = async (role, name) => (await screen.findAllByRole(role, { name, disabled: false })).at(-1);
 
-export const tap = async (name, role = 'button') => fireEvent.press(await topmost(role, name));
+export async function tap(name, role = 'button') {
+  fireEvent.press(await topmost(role, name));
+}
 
 export async function type(label, text) {
   fireEvent.changeText((await screen.findAllByLabelText(label)).at(-1), text);

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { Text } from '@/components/Text';
 import { REQUEST_FIELD_LABELS } from '@/constants/labels';
+import { QueuedPhotoThumb } from '@/features/photos/QueuedPhotoThumb';
 import { useProjects } from '@/features/projects/queries';
 import { deviceZone, dotted, formatMoment, formatSpan } from '@/utils/format';
 
@@ -26,6 +27,7 @@ export function QueuedWrite({ item }) {
   const typed = typedLines(item, zone).join('\n');
   return (
     <View className="flex-row gap-3">
+      <QueuedPhotoThumb item={item} />
       <View className="flex-1 gap-0.5">
         <Text weight="semibold">{item.summary}</Text>
         {Boolean(typed) && <Text selectable>{typed}</Text>}

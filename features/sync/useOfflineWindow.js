@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { addDays, datesFrom, todayAt } from '#rules/time';
+import { closuresQuery } from '@/features/closures/queries';
 import { prefetchThreads } from '@/features/comments/prefetchThreads';
 import { dayQuery } from '@/features/requests/queries';
 import { memberQuery } from '@/features/team/people';
@@ -21,6 +22,7 @@ async function fillWindow(queryClient, project) {
   const requests = days.flat().slice(0, MOST_DETAILS);
   const people = new Set(requests.flatMap((request) => [request.created_by, request.escort_id, request.assignee_id]));
   await Promise.all([
+    queryClient.prefetchQuery(closuresQuery(project.id)),
     prefetchThreads(queryClient, project.id, [...new Set(requests.map((request) => request.id))]),
     ...[...people].filter(Boolean).map((id) => queryClient.prefetchQuery(memberQuery(project.id, id))),
   ]);
