@@ -20,5 +20,6 @@ function restartAt(path) {
   router.replace(path);
 }
 
-export const enterProject = (projectId, screen) => restartAt(projectPath(projectId, screen));
+export const enterProject = (projectId, screen = 'calendar') =>
+  restartAt({ pathname: '/enter', params: { project: projectId, to: screen } });
 export const leaveToProjects = () => restartAt('/projects');

@@ -22,7 +22,7 @@ export default async function board({ demo, empty }) {
     { name: 'projects-empty', person: newcomer, path: '/projects' },
     { name: 'new-project', person: newcomer, path: '/projects/new' },
     { name: 'time-zone', person: newcomer, path: '/projects/new', act: press('Time zone') },
-    { name: 'more', person: admin, path: demo.path('more') },
+    { name: 'more', person: admin, path: `/enter?project=${demo.project.id}&to=more` },
     { name: 'setup', person: admin, path: demo.path('site-setup') },
     { name: 'setup-empty', person: empty.admin, path: empty.path('site-setup') },
     { name: 'equipment', person: admin, path: demo.path('setup/equipment'), act: press('Crane 1') },

@@ -44,6 +44,14 @@ test('a time zone is found by a city in it', async ({ site, open }) => {
   expect(await site.member.rpc('list_projects')).toMatchObject([{ time_zone: 'America/Chicago' }]);
 });
 
+test('someone on two projects goes from one to the other @desktop', async ({ site, open }) => {
+  await newProject(site.admin, { name: 'Mill Street Clinic' });
+  const page = await open(site.admin, site.path('calendar'));
+  await press(page, 'Riverside Tower. Change project');
+  await page.getByRole('button', { name: /^Mill Street Clinic/ }).click();
+  await expect(button(page, 'Mill Street Clinic. Change project')).toBeVisible();
+});
+
 test('a link that is not for this person says so', async ({ site, open }) => {
   const outsider = await open(await newPerson(), site.path('calendar'));
   await expect(shownText(outsider, 'You are not on this project')).toBeVisible();
