@@ -102,6 +102,20 @@ test('an upload that never finished gives up its place, and a retry three days l
   expect((await bucket(admin).download(key)).data.size).toBe(FILE.length);
 });
 
+test('a phone that slept for days between the upload and the finish starts again by itself', async () => {
+  let slept = false;
+  async function rpc(name, args) {
+    if (name === 'finish_photo' && !slept) {
+      slept = true;
+      await age(args);
+      await swept(`${args.project_id}/${args.request_id}/${args.operation_id}.jpg`);
+    }
+    return member.rpc(name, args);
+  }
+  const photo = await addPhoto({ ...member, rpc }, await site.book(), { file: FILE });
+  expect((await bucket(admin).download(photo.storage_key)).data.size).toBe(FILE.length);
+});
+
 test('a retry waits while a run is removing the file of its earlier try', async () => {
   const request = await site.book();
   const operation = operationOn(request);

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { Platform, View } from 'react-native';
 import { LONGEST_COMMENT, commentSchema } from '#rules/comment';
 import { FieldNote } from '@/components/form/FieldNote';
@@ -25,6 +25,7 @@ function problemOf(draft, room) {
 export function CommentField({ ref, label, draft, onChange, onSend, before, after, ...props }) {
   const { wide } = useLayout();
   const [caret, setCaret] = useState(0);
+  const choices = useRef(null);
   const mention = openMention(draft, caret);
   const room = roomIn(draft);
   const problem = problemOf(draft, room);
@@ -40,17 +41,18 @@ export function CommentField({ ref, label, draft, onChange, onSend, before, afte
     ref.current?.focus();
   }
 
-  // At a desk, Enter sends and Shift+Enter breaks the line.
+  // At a desk, Enter takes the first person offered or else sends, and Shift+Enter breaks the line.
   function sendOnEnter(event) {
     const { key, shiftKey, isComposing } = event.nativeEvent;
     if (key !== 'Enter' || shiftKey || isComposing) return;
     event.preventDefault();
-    onSend();
+    if (choices.current?.first) choose(choices.current.first);
+    else onSend();
   }
 
   return (
     <View className="gap-1">
-      {mention && <MentionChoices query={mention.query} onChoose={choose} />}
+      {mention && <MentionChoices ref={choices} query={mention.query} onChoose={choose} />}
       <FieldNote error={problem} hint={room <= COUNTED_FROM && `${countOf(room, 'character')} left`} />
       <View className="flex-row items-end gap-2">
         {before}

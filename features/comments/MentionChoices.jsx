@@ -1,3 +1,4 @@
+import { useImperativeHandle } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Avatar } from '@/components/Avatar';
 import { Text } from '@/components/Text';
@@ -8,11 +9,12 @@ import { dotted } from '@/utils/format';
 
 const MOST_CHOICES = 12;
 
-/** The people whom the name that is being typed could mean. */
-export function MentionChoices({ query, onChoose }) {
+/** The people whom the name that is being typed could mean. Its `ref` has the `first` of them. */
+export function MentionChoices({ ref, query, onChoose }) {
   const user = useUser();
   const { data = [] } = usePeopleSearch(query);
   const people = data.filter((person) => person.user_id !== user.id).slice(0, MOST_CHOICES);
+  useImperativeHandle(ref, () => ({ first: people[0] }));
   if (people.length === 0) return null;
   return (
     <View className="max-h-40">

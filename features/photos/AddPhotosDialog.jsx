@@ -1,4 +1,4 @@
-import { Camera } from 'expo-camera';
+import { useCameraPermissions } from 'expo-camera';
 import { Image } from 'expo-image';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -54,10 +54,11 @@ export function AddPhotosDialog({ request, taken, onQueued, onClose }) {
   const chosen = useChosenPhotos(request, taken);
   const { photos, problems, busy, room } = chosen;
   const [{ shooting, cropping, lacking }, setStep] = useState({});
+  const [, askForCamera] = useCameraPermissions({ get: false });
   const back = () => setStep({});
 
   async function openCamera() {
-    const permission = await Camera.requestCameraPermissionsAsync().catch(() => null);
+    const permission = await askForCamera().catch(() => null);
     setStep(permission?.granted ? { shooting: true } : { lacking: 'camera' });
   }
 

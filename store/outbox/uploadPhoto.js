@@ -4,8 +4,7 @@ import { PHOTO_BUCKET } from '#rules/photo';
 // Too large, and the wrong type. Anything else that Storage says is settled by reserving again on the next try.
 const FINAL_ANSWERS = new Set(['413', '415']);
 
-/** Reserves a place, uploads the bytes and finishes. Each step is safe to repeat. `onProgress` gets 0 to 1. */
-export async function uploadPhoto(api, { id, projectId, requestId, args }, readBytes, onProgress = () => {}) {
+async function reserveUploadAndFinish(api, { id, projectId, requestId, args }, readBytes, onProgress = () => {}) {
   const operation = { operation_id: id, project_id: projectId, request_id: requestId };
   const key = await api.rpc('reserve_photo', { ...operation, ...args });
   if (!key) return;
@@ -21,4 +20,11 @@ export async function uploadPhoto(api, { id, projectId, requestId, args }, readB
 
   onProgress(0.9);
   await api.rpc('finish_photo', operation);
+}
+
+/** Sends a queued photo, in steps that are each safe to repeat. `onProgress` gets 0 to 1. */
+export function uploadPhoto(api, item, readBytes, onProgress) {
+  const attempt = () => reserveUploadAndFinish(api, item, readBytes, onProgress);
+  // A phone that slept between the last two steps finds its file swept away.
+  return attempt().catch((error) => (error.key === 'upload_incomplete' ? attempt() : Promise.reject(error)));
 }

@@ -1,6 +1,7 @@
+import { mentionOf } from '#rules/comment';
 import { ageComment, comment } from '../../../dev/stack/talk.js';
 import { expect, test } from '../fixtures.js';
-import { button, dialog, field, press, shownText } from '../steps.js';
+import { block, button, dialog, field, press, shownText } from '../steps.js';
 import { badges, commentsOn, entry, say } from './steps.js';
 
 test('two people talk on a booking: a mention, a reply, Got it and a phrase @desktop', async ({ site, open }) => {
@@ -117,4 +118,19 @@ test('links, phone numbers and #2 can be tapped, and all else is harmless text i
   await expect(page.getByRole('heading', { name: 'Rebar bundles' })).toBeVisible();
   await page.goto(site.path('requests/99'));
   await expect(shownText(page, 'There is no such booking')).toBeVisible();
+});
+
+test('at a desk the thread sits beside the calendar, and works from the keyboard @desktop-only', async ({
+  site,
+  open,
+}) => {
+  await site.book({ title: 'Drywall' });
+  const page = await open(site.member, site.path(`calendar?date=${site.date}&at=09:00`));
+  await block(page, 'Drywall').click();
+  await field(page, 'Comment').pressSequentially('@da');
+  await page.getByRole('button', { name: /^Mention Dana Ortiz/ }).waitFor();
+  for (const key of ['Enter', 'A', 'Shift+Enter', 'B', 'Enter']) await page.keyboard.press(key);
+  await expect.poll(() => commentsOn(site)).toMatchObject([{ body: `${mentionOf(site.admin.id)} A\nB` }]);
+  await expect(entry(page, '@Dana Ortiz A')).toBeInViewport();
+  await expect(block(page, 'Drywall')).toBeVisible();
 });
