@@ -3,9 +3,8 @@ import { useMemo } from 'react';
 import { holdsSlot } from '#rules/conflicts';
 import { addDays, datesFrom, daysBetween } from '#rules/time';
 import { useClosuresOn } from '@/features/closures/queries';
-import { dayQuery } from '@/features/requests/queries';
+import { dayQuery, useQueuedWrites } from '@/features/requests/queries';
 import { withQueued } from '@/features/requests/withQueued';
-import { useOutboxItems } from '@/store/outbox/useOutbox';
 import { useProject } from '@/store/project';
 import { conflictFinder, daysOf } from './board';
 
@@ -32,7 +31,7 @@ export function useBoard(first, last, passes = holdsSlot) {
   const dates = useMemo(() => datesFrom(addDays(first, -1), daysBetween(first, last) + 3), [first, last]);
   const queries = useMemo(() => dates.map((date) => dayQuery(project, date)), [project, dates]);
   const { lists, states, error } = useQueries({ queries, combine });
-  const queued = useOutboxItems((item) => item.projectId === project.id && (item.patch || item.creates));
+  const queued = useQueuedWrites();
   const closures = useClosuresOn(dates[0], dates.at(-1)).data ?? NO_CLOSURES;
   const requests = useMemo(() => withQueued(lists.flat(), queued), [lists, queued]);
 

@@ -1,6 +1,6 @@
 import { keepPreviousData, useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
+import { useQueuedWrites } from '@/features/requests/queries';
 import { withQueued } from '@/features/requests/withQueued';
-import { useOutboxItems } from '@/store/outbox/useOutbox';
 import { useProject } from '@/store/project';
 import { projectKey, projectQuery } from '@/store/queries';
 import { useIsOnline } from '@/utils/connection';
@@ -17,7 +17,7 @@ export function useRequestSearch(query) {
   const { id } = useProject();
   const queryClient = useQueryClient();
   const online = useIsOnline();
-  const queued = useOutboxItems((item) => item.projectId === id && (item.patch || item.creates));
+  const queued = useQueuedWrites();
   const found = useInfiniteQuery(
     projectQuery(id, ['search', query], {
       watches: [{ topic: 'requests' }],

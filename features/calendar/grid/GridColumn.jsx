@@ -110,6 +110,7 @@ export const GridColumn = memo(function GridColumn(props) {
       {/* Without a pointer, the Book button does this job. */}
       <Pressable
         testID="slots"
+        accessible={false}
         aria-hidden
         tabIndex={-1}
         onPress={pressSlot}
