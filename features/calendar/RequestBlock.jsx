@@ -1,8 +1,9 @@
 import { memo } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useTheme } from '@/components/theme';
 import { STATUS_LABELS, TYPE_LABELS } from '@/constants/labels';
 import { countOf, formatHours } from '@/utils/format';
+import { BlockButton } from './BlockButton';
 import { BlockFace, boxOf } from './BlockFace';
 
 /** What a screen reader says for a request on the calendar. */
@@ -27,24 +28,17 @@ export const RequestBlock = memo(function RequestBlock({ zone, top, left, select
   const { request, width, height, inConflict } = face;
   const box = [boxOf(request, colors), styles.placed, { top, left, width, height }];
   return (
-    <Pressable
-      role="button"
+    <BlockButton
       aria-label={spokenRequest(request, zone, inConflict, face)}
       onPress={() => onOpen(request)}
-      cssInterop={false}
-      style={({ pressed }) => [
-        box,
-        selected && [styles.selected, { outlineColor: colors.brand }],
-        pressed && styles.pressed,
-      ]}
+      style={[box, selected && [styles.selected, { outlineColor: colors.brand }]]}
     >
       <BlockFace {...face} />
-    </Pressable>
+    </BlockButton>
   );
 });
 
 const styles = StyleSheet.create({
   placed: { position: 'absolute' },
   selected: { outlineWidth: 3, outlineStyle: 'solid', outlineOffset: 0, zIndex: 1 },
-  pressed: { opacity: 0.6 },
 });

@@ -1,4 +1,4 @@
-import { memo, useDeferredValue } from 'react';
+import { memo, startTransition, useEffect, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { DAY_MINUTES, timeOf } from '#rules/time';
 import { Icon } from '@/components/Icon';
@@ -74,10 +74,19 @@ function Fold({ fold, onPress }) {
   );
 }
 
+function useAfterFirstFrame() {
+  const [after, setAfter] = useState(false);
+  useEffect(() => {
+    const frame = requestAnimationFrame(() => startTransition(() => setAfter(true)));
+    return () => cancelAnimationFrame(frame);
+  }, []);
+  return after;
+}
+
 /** A lane or a day. The blocks between `firstTop` and `firstBottom` are drawn at once, and the rest just after. */
 export const GridColumn = memo(function GridColumn(props) {
   const { column, firstTop, firstBottom, zone, now, unread, conflictsOf, selectedId, onOpen, onSlot, onFold } = props;
-  const whole = useDeferredValue(true, false);
+  const whole = useAfterFirstFrame();
   const isDrawn = ({ frame }) => whole || (frame.top < firstBottom && frame.top + frame.height > firstTop);
 
   function pressSlot({ nativeEvent }) {
