@@ -50,7 +50,7 @@ test('an admin reads each report for chosen dates, shares a table, and prints th
   await tap('Close');
 
   await tap('Back');
-  await tap('Crane report');
+  await tap('Crane report', 'link');
   await tap('Print');
   await tap('Share PDF');
   await tap('No company: 45 min');

@@ -1,11 +1,13 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { Refusal } from '#rules/failures';
+import { usePersonMutation } from '@/features/projects/queries';
 import { billing } from '@/gateways/billing';
 import { useOutbox, useOutboxItems } from '@/store/outbox/useOutbox';
 import { personQuery } from '@/store/queries';
 import { api } from '@/utils/supabase';
 
 const isReceipt = (item) => item.kind === 'verify_receipt';
+const verify = (receipt) => api.invoke('verify-receipt', { receipt });
 
 /** Whatever else a store's library throws means that the store could not be reached. */
 const fromStore = (call) =>
@@ -31,18 +33,22 @@ export const useUnconfirmedReceipts = () => useOutboxItems(isReceipt);
 /** Gets receipts from the store and hands them to the outbox, which keeps each until the server has answered. */
 function useStoreMutation(getReceipts) {
   const outbox = useOutbox();
-  return useMutation({
-    async mutationFn(input) {
-      // Nobody is sent to pay while a payment could not be confirmed.
-      await api.invoke('verify-receipt', { receipt: null });
-      const receipts = await fromStore(getReceipts(input));
-      if (receipts.length === 0) throw new Refusal(404, 'nothing_to_restore');
-      for (const receipt of receipts) {
-        const queued = outbox.store.getState().items.find((item) => isReceipt(item) && item.args.receipt === receipt);
-        if (queued) await outbox.retry(queued.id);
-        else await outbox.add({ kind: 'verify_receipt', args: { receipt }, summary: 'Your purchase' });
-      }
-    },
+
+  function send(receipt) {
+    const queued = outbox.store.getState().items.find((item) => isReceipt(item) && item.args.receipt === receipt);
+    if (queued) return outbox.retry(queued.id);
+    // A device too full to keep the receipt can still send it now.
+    return outbox
+      .add({ kind: 'verify_receipt', args: { receipt }, summary: 'Your purchase' })
+      .catch(() => verify(receipt));
+  }
+
+  return usePersonMutation(async (input) => {
+    // Nobody is sent to pay while a payment could not be confirmed.
+    await verify(null);
+    const receipts = await fromStore(getReceipts(input));
+    if (receipts.length === 0) throw new Refusal(404, 'nothing_to_restore');
+    for (const receipt of receipts) await send(receipt);
   });
 }
 
