@@ -1,9 +1,17 @@
 import { waitFor } from '@testing-library/react-native';
+import { printAsync, printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 import { addDays } from '#rules/time';
 import { bookSeries, requestsOf } from '@/dev/stack/planning';
 import { newSite } from '@/dev/stack/sites';
 import { openApp, pickClock, screen, tap, type } from '@/dev/testing/phone';
+
+jest.mock('expo-print', () => ({
+  printAsync: jest.fn(),
+  printToFileAsync: jest.fn(async () => ({ uri: 'cache/sheet.pdf' })),
+}));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 const date = '2031-06-10';
 const untilSaved = (site, expected) =>
@@ -81,4 +89,20 @@ test('an admin closes the site for a day, and calls that off', async () => {
   await screen.findByText(/It has not begun/);
   await tap('Call it off');
   expect(await screen.findByText('Nothing is closed')).toBeOnTheScreen();
+});
+
+test('a member prints the day sheet, and shares it as a PDF', async () => {
+  const site = await newSite();
+  await site.book({ date, escort_id: site.admin.id });
+  await openApp(site.member, site.path(`calendar?date=${date}`));
+  await screen.findAllByRole('button', { name: /^Drywall/ });
+  await tap('Calendar options');
+  await tap('Day sheet');
+  await tap('Print');
+  await tap('Share as PDF');
+
+  await waitFor(() => expect(shareAsync).toHaveBeenCalledWith('cache/sheet.pdf', expect.anything()));
+  for (const print of [printAsync, printToFileAsync]) {
+    expect(print.mock.lastCall[0].html).toMatch(/Made .*#1 Drywall, level 4.*Dana Ortiz/s);
+  }
 });

@@ -71,6 +71,19 @@ export default function planning({ demo, empty }) {
           .first()
           .waitFor(),
     },
+    {
+      name: 'day-sheet',
+      person: admin,
+      path: demo.path('calendar'),
+      async act(page) {
+        await page
+          .getByRole('button', { name: /, (Approved|Completed)/ })
+          .first()
+          .waitFor();
+        await press(page, 'Calendar options');
+        await press(page, 'Day sheet');
+      },
+    },
     { name: 'closures-empty', person: empty.admin, path: empty.path('closures') },
     {
       name: 'new-closure',

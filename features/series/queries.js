@@ -3,20 +3,14 @@ import { randomUUID } from 'expo-crypto';
 import { useMemo } from 'react';
 import { conflictsOf } from '#rules/conflicts';
 import { useClosures } from '@/features/closures/queries';
-import { dayQuery } from '@/features/requests/queries';
+import { dayQuery, useQueuedWrites } from '@/features/requests/queries';
 import { datesTouchedBy, hasFailed } from '@/features/requests/useConflicts';
 import { withQueued } from '@/features/requests/withQueued';
-import { useOutboxItems } from '@/store/outbox/useOutbox';
 import { useProject, useProjectMutation } from '@/store/project';
 import { projectQuery } from '@/store/queries';
 import { useUserScope } from '@/store/UserScope';
 import { api } from '@/utils/supabase';
 import { seriesCreation } from './seriesWrite';
-
-function useQueuedWrites() {
-  const { id } = useProject();
-  return useOutboxItems((item) => item.projectId === id && (item.patch || item.creates));
-}
 
 /** Gives `createSeries(fields, spans)`. It resolves, once the repeat is safe on the device, to its first request. */
 export function useCreateSeries() {
