@@ -100,8 +100,8 @@ test('an admin archives a project, which all then see as read-only, and brings i
   await press(admin, 'Archive this project');
   await press(dialog(admin), 'Archive');
   await expect(shownText(member, 'Archived, and read-only')).toBeVisible();
-  await expect(button(member, 'Book')).toBeHidden();
+  await expect(button(member, 'Book')).toBeDisabled();
 
   await press(admin, 'Bring this project back');
-  await expect(button(member, 'Book')).toBeVisible();
+  await expect(button(member, 'Book')).toBeEnabled();
 });
