@@ -7,6 +7,44 @@ import { runSchedule } from '@/dev/stack/scheduledRun';
 import { newSite } from '@/dev/stack/sites';
 import { openApp, pickClock, screen, tap } from '@/dev/testing/phone';
 
+// The presets pass for Expo Go, where the app goes without push.
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
+
+// expo-notifications as the app uses it. `phone` is the system's side, for tests to set and to fire.
+jest.mock('expo-notifications', () => {
+  const events = new (require('node:events'))();
+  const notificationOf = ({ data }) => ({ request: { content: { data } } });
+  const listenTo = (name) => (listener) => {
+    events.on(name, listener);
+    return { remove: () => events.off(name, listener) };
+  };
+  const phone = {
+    token: `fake-${require('node:crypto').randomUUID()}`,
+    permission: { granted: false, status: 'denied', canAskAgain: true },
+    lastResponse: null,
+    receive: (payload) => events.emit('received', notificationOf(payload)),
+    tap(payload) {
+      phone.lastResponse = { notification: notificationOf(payload) };
+      events.emit('response', phone.lastResponse);
+    },
+  };
+  return {
+    phone,
+    AndroidImportance: { HIGH: 6 },
+    setNotificationHandler() {},
+    setNotificationChannelAsync: jest.fn(async () => null),
+    getDevicePushTokenAsync: async () => ({ type: require('react-native').Platform.OS, data: phone.token }),
+    unregisterForNotificationsAsync: jest.fn(async () => {}),
+    dismissAllNotificationsAsync: async () => {},
+    getPermissionsAsync: async () => phone.permission,
+    requestPermissionsAsync: async () => (phone.permission = { granted: true, status: 'granted', canAskAgain: true }),
+    addNotificationReceivedListener: listenTo('received'),
+    addNotificationResponseReceivedListener: listenTo('response'),
+    getLastNotificationResponse: () => phone.lastResponse,
+    clearLastNotificationResponse: () => void (phone.lastResponse = null),
+  };
+});
+
 const holders = () => sql('select user_id, platform from private.push_tokens where token = $1', [phone.token]);
 
 test('an admin turns push on, hears of a booking, reads it, sets the digest and signs out', async () => {

@@ -29,7 +29,7 @@ test('a bulk approval is one notice for each person, of the requests that concer
   await site.admin.rpc('approve_clear', { project_id: site.project.id, requests: seen });
   await runSchedule();
   expect((await creator.news()).pushes).toMatchObject([
-    { title: 'Approved: 10 bookings', body: expect.stringContaining('and 2 more, the last on Thu, Jun 19') },
+    { title: 'Approved: 10 bookings', body: expect.stringContaining('and 2 more, up to Thu, Jun 19') },
   ]);
   expect((await operator.news()).pushes).toMatchObject([
     {
@@ -49,7 +49,7 @@ test('a series is one notice, which lists the dates that were booked and not one
   expect((await admin.news()).pushes).toMatchObject([
     {
       title: 'Needs approval: 2 bookings',
-      body: 'Mon, Mar 3, 9:00 AM · Dumpster swap · Gate A\nMon, Mar 17, 9:00 AM · Dumpster swap · Gate A\nBooked by Sam Keller',
+      body: 'Dumpster swap · Gate A\nMon, Mar 3, 9:00 AM\nMon, Mar 17, 9:00 AM\nBooked by Sam Keller',
       data: { opens: 'approvals' },
     },
   ]);

@@ -7,6 +7,7 @@ import { runSchedule } from '@/dev/stack/scheduledRun';
 import { decide, edit, newSite } from '@/dev/stack/sites';
 import { beforeCommit, endBackOff, inboxOf, listenAs, recover, whileNoRunComes } from '@/dev/testing/listening';
 import { outcomeOf } from '@/dev/testing/refusals';
+import { sendPushes } from '@/supabase/functions/scheduled-run/notices';
 
 const OF_SITE = 'message_id in (select id from private.messages where project_id = $1)';
 const queueOf = (site) =>
@@ -25,6 +26,13 @@ test('the run is closed to anyone without its secret, and so are its SQL functio
     expect(await outcomeOf(person.rpc(name))).toBe('not_allowed');
   }
   expect(await outcomeOf(person.rpc('settle_pushes', { outcomes: [] }))).toBe('not_allowed');
+});
+
+test('with no gateway set, the run claims no push and waits for none', async () => {
+  globalThis.Deno = { env: new Map() };
+  const api = { rpc: jest.fn() };
+  expect(await sendPushes(api)).toEqual({ more: false });
+  expect(api.rpc).not.toHaveBeenCalled();
 });
 
 test('with the gateway down, and then six runs at once, each notice is delivered once', async () => {

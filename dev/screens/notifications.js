@@ -23,17 +23,18 @@ async function busyMember() {
 
 export default async function notifications({ demo, empty }) {
   const press = (name) => (page) => page.getByRole('button', { name, exact: true }).click();
+  const waitFor = (text) => (page) => page.getByText(text).waitFor();
   return [
     { name: 'inbox', person: demo.admin, path: demo.path('inbox'), act: press('Turn on') },
-    { name: 'inbox-foreman', person: demo.foreman, path: demo.path('inbox') },
+    { name: 'inbox-foreman', person: demo.foreman, path: demo.path('inbox'), act: waitFor('Not now') },
     { name: 'inbox-two-projects', ...(await busyMember()), act: press('Not now') },
-    { name: 'inbox-empty', person: empty.admin, path: empty.path('inbox') },
+    { name: 'inbox-empty', person: empty.admin, path: empty.path('inbox'), act: waitFor('No notices yet') },
     {
       name: 'notifications',
       person: demo.operator,
       path: demo.path('notifications'),
       act: press('Turn on notifications'),
     },
-    { name: 'notifications-off', person: empty.admin, path: empty.path('notifications') },
+    { name: 'notifications-off', person: empty.admin, path: empty.path('notifications'), act: waitFor('Daily digest') },
   ];
 }

@@ -114,8 +114,9 @@ export function wordsOf(notice, format) {
   const timeOf = (instant) => toSite(instant, zone).time;
   const whenAndWhere = ({ starts_at, ends_at, places }) =>
     dotted(`${dateOf(starts_at)}, ${format.range(timeOf(starts_at), timeOf(ends_at))}`, places.join(', '));
-  const agendaLine = ({ starts_at, title, places }) =>
-    dotted(format.time(timeOf(starts_at)), clipped(title, 32), places.join(', '));
+  const whatAndWhere = ({ title, places }) => dotted(clipped(title, 32), places.join(', '));
+  const startOf = ({ starts_at }) => format.time(timeOf(starts_at));
+  const agendaLine = (request) => dotted(startOf(request), whatAndWhere(request));
   const counted = count === 1 ? '1 booking' : `${count} bookings`;
   const unlisted = count - requests.length;
 
@@ -132,8 +133,11 @@ export function wordsOf(notice, format) {
   const remark = remarkOf(notice, whenAndWhere);
   if (count === 1) return { heading, subject: `#${first.number} ${first.title}`, lines: [whenAndWhere(first)], remark };
 
-  const listed = requests.map((request) => `${dateOf(request.starts_at)}, ${agendaLine(request)}`);
-  const rest = unlisted ? [`and ${unlisted} more, the last on ${dateOf(notice.last_start)}`] : [];
+  // A series says what and where once, above its dates.
+  const alike = new Set(requests.map(whatAndWhere)).size === 1;
+  const dated = requests.map((request) => `${dateOf(request.starts_at)}, ${(alike ? startOf : agendaLine)(request)}`);
+  const listed = alike ? [whatAndWhere(first), ...dated] : dated;
+  const rest = unlisted ? [`and ${unlisted} more, up to ${dateOf(notice.last_start)}`] : [];
   return { heading, subject: counted, lines: [...listed, ...rest], remark };
 }
 
