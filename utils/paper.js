@@ -3,7 +3,7 @@ import { palettes } from '@/constants/theme';
 import { formatDate, formatTime, zoneCity } from './format';
 import { html } from './html';
 
-const { brand, text, textSoft, line } = palettes.light;
+const { brand, card, text, textSoft, line } = palettes.light;
 
 /** A whole page to print: `body`, made with the html tag, under a heading that says which site it is and when it was made. */
 export function paperOf(project, title, body) {
@@ -18,6 +18,7 @@ export function paperOf(project, title, body) {
           margin: 14mm;
         }
         body {
+          background: ${card};
           color: ${text};
           font:
             13px/1.4 system-ui,

@@ -17,6 +17,11 @@ export async function showShot(page, shot) {
   await page.goto(shot.path);
   await page.getByRole('heading').first().waitFor();
   await shot.act?.(page);
-  await page.getByRole('progressbar', { name: 'Loading' }).first().waitFor({ state: 'hidden' });
+  // One skeleton can give way to another.
+  const skeleton = page.getByRole('progressbar', { name: 'Loading' }).or(page.getByText('Signing you in'));
+  do {
+    await skeleton.first().waitFor({ state: 'hidden' });
+    await page.waitForTimeout(150);
+  } while (await skeleton.count());
   await page.evaluate(() => document.fonts.ready);
 }
