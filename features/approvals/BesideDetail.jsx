@@ -1,10 +1,8 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { IconButton } from '@/components/Button';
-import { Text } from '@/components/Text';
 import { useLayout } from '@/components/useLayout';
-import { RequestDetail } from '@/features/requests/detail/RequestDetail';
+import { DetailPanel } from '@/features/calendar/DetailPanel';
 import { useProject } from '@/store/project';
 import { projectPath } from '@/utils/navigation';
 
@@ -14,20 +12,13 @@ export function BesideDetail({ children }) {
   const { roomy } = useLayout();
   const [chosenId, setChosenId] = useState(null);
   const openId = roomy ? chosenId : null;
-  const onOpen = ({ id }) => (roomy ? setChosenId(id) : router.push(projectPath(project.id, `requests/${id}`)));
+  const openPage = (id) => router.push(projectPath(project.id, `requests/${id}`));
+  const onOpen = ({ id }) => (roomy ? setChosenId(id) : openPage(id));
 
   return (
     <View className="flex-1 flex-row">
       <View className="flex-1">{children((request) => ({ request, onOpen, isOpen: request.id === openId }))}</View>
-      {openId && (
-        <View role="complementary" aria-label="Request" className="w-[400px] border-l border-line">
-          <View className="flex-row items-center justify-between border-b border-line bg-card py-2 pl-4 pr-3">
-            <Text weight="semibold">Request</Text>
-            <IconButton label="Close the request" icon="close" onPress={() => setChosenId(null)} />
-          </View>
-          <RequestDetail key={openId} requestId={openId} />
-        </View>
-      )}
+      {openId && <DetailPanel requestId={openId} onExpand={() => openPage(openId)} onClose={() => setChosenId(null)} />}
     </View>
   );
 }
