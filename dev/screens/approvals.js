@@ -1,6 +1,7 @@
 import { HOUR, MINUTE, isoOf } from '#rules/time';
 import { arrive } from '../stack/moves.js';
 import { newSite } from '../stack/sites.js';
+import { waitFor } from '../stack/waitFor.js';
 
 const press = (scope, name) => scope.getByRole('button', { name }).last().click();
 const choose = (name) => (page) => page.getByRole('radio', { name }).click();
@@ -8,7 +9,13 @@ const choose = (name) => (page) => page.getByRole('radio', { name }).click();
 /** Scrolls the list until that card is drawn, and gives it. */
 async function reach(page, title) {
   const card = page.getByRole('group', { name: title });
-  while (!(await card.count())) await page.getByRole('group').last().scrollIntoViewIfNeeded();
+  async function isDrawn() {
+    if (await card.count()) return true;
+    // In one step, because the list may redraw a card between two.
+    await page.getByRole('group').evaluateAll((cards) => cards.at(-1)?.scrollIntoView());
+    return false;
+  }
+  await waitFor(isDrawn, `the card of ${title}`);
   await card.evaluate((element) => element.scrollIntoView());
   return card;
 }
