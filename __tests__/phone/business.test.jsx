@@ -29,7 +29,7 @@ jest.mock('expo-file-system', () => ({
   },
 }));
 
-test('an admin reads each report for chosen dates, shares a table, and prints the crane report', async () => {
+test('an admin reads each report for chosen dates, and shares a table', async () => {
   const site = await newSite();
   await seedHistory(site, [
     { date: '2024-05-07', type: 'crane', title: 'Beams', equipment_ids: [site.crane], took: 45 },
@@ -47,9 +47,12 @@ test('an admin reads each report for chosen dates, shares a table, and prints th
   await tap(/: 1 done of 1 planned$/);
   await screen.findByText('Beams');
   expect(mockFiles[shareAsync.mock.lastCall[0]]).toContain('"Crane 1",1,0.75,100,6.25');
-  await tap('Close');
+});
 
-  await tap('Back');
+test('an admin prints and shares the crane report, and opens the picks behind a bar', async () => {
+  const site = await newSite();
+  await seedHistory(site, [{ type: 'crane', title: 'Beams', equipment_ids: [site.crane], took: 45 }]);
+  await openApp(site.admin, site.path('more'));
   await tap('Crane report', 'link');
   await tap('Print');
   await tap('Share PDF');

@@ -1,3 +1,4 @@
+import { ScrollView } from 'react-native';
 import { Card } from '@/components/Card';
 import { Segmented } from '@/components/Segmented';
 import { useSite } from '@/features/setup/site';
@@ -23,12 +24,20 @@ export function ChartsTab({ summary, openBar }) {
     <Pair>
       <Card className="xl:flex-1">
         <Tabs label="Group by" choices={GROUPINGS} value={by} onChange={setBy} size="small" className="-mx-4 -mt-3" />
-        <Segmented
-          label="Measure"
-          options={offered.map((value) => ({ value, label: MEASURES[value].label }))}
-          value={chosen}
-          onChange={setWanted}
-        />
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          className="-mx-4 grow-0"
+          contentContainerClassName="grow px-2 md:px-4"
+        >
+          <Segmented
+            className="grow"
+            label="Measure"
+            options={offered.map((value) => ({ value, label: MEASURES[value].label }))}
+            value={chosen}
+            onChange={setWanted}
+          />
+        </ScrollView>
         <ReportPart title={`${measure.title} by ${noun}`} note={measure.note}>
           <Bars
             groups={groups}

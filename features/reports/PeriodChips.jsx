@@ -14,7 +14,7 @@ import { PERIODS, isWhole, monthOf } from './periods';
 import { usePeriod } from './queries';
 
 // Enough of the chip before the chosen one stays in view to show that the row scrolls.
-const LEAD_IN = 140;
+const LEAD_IN = 104;
 
 const resolver = zodResolver(rangeSchema);
 
