@@ -67,7 +67,7 @@ export default function planning({ demo, empty }) {
       path: demo.path('closures'),
       act: (page) =>
         page
-          .getByText(/^It hits \d/)
+          .getByText(/^It hits/)
           .first()
           .waitFor(),
     },
