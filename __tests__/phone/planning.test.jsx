@@ -28,7 +28,7 @@ test('a member books into a free slot, and repeats it with one date skipped', as
   await tap('Repeat: Never');
   await pickClock('Until', '2031-06-24');
   await tap(/Jun 17/, 'checkbox');
-  await tap('Done');
+  await tap('Set repeat');
   await tap('Send for approval');
 
   await untilSaved(site, [

@@ -45,7 +45,7 @@ export function RepeatDialog({ repeat, plan, onChange, onDone, onRemove, onClose
       footer={
         <View className="flex-row gap-2">
           {onRemove && <Button main look="soft" label="Do not repeat" onPress={onRemove} className="flex-1" />}
-          <Button main label="Done" disabled={Boolean(plan.problem)} onPress={onDone} className="flex-1" />
+          <Button main label="Set repeat" disabled={Boolean(plan.problem)} onPress={onDone} className="flex-1" />
         </View>
       }
     >

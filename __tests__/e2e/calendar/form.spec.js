@@ -115,7 +115,7 @@ test("a device in Los Angeles repeats on five Mondays at the site's time, and an
   await page.getByRole('checkbox', { name: /Mar 17.*conflict, #1 Rebar/ }).click();
   await expect(shownText(page, '8 bookings · 1 skipped')).toBeVisible();
   await page.getByRole('checkbox', { name: 'Wednesday' }).click();
-  await press(page, 'Done');
+  await press(page, 'Set repeat');
   await press(page, 'Send for approval');
 
   const series = async () => (await requestsOf(site)).filter((request) => request.series_id);
@@ -145,7 +145,7 @@ test('with no signal the form says what it cannot check, and a repeat shows at o
   await fillRequest(page, { Date: date, Start: '10:00' });
   await press(page, 'Repeat: Never');
   await page.getByRole('checkbox', { name: /Jun 24.*Not checked/ }).click();
-  await press(page, 'Done');
+  await press(page, 'Set repeat');
   await press(page, 'Send for approval');
   await expect(block(page, 'Fuel')).toHaveAccessibleName(/waiting to sync/);
 
