@@ -8,7 +8,7 @@ const watchesOf = (id) => ['requests', 'threads', 'thread_details'].map((topic) 
 
 /**
  * The end of a request's thread: its last `entries`, the id of the one `older`, its `photos`, the reader's
- * `first_unread` and `following`, and by how much the server's clock is `ahead` of the device's.
+ * `first_unread`, `unread_page` and `following`, and by how much the server's clock is `ahead` of the device's.
  * `backTo()` gives an entry that must stay in it. `firstRead` is a read of many threads that is already under way.
  */
 export function threadQuery(projectId, requestId, { backTo, firstRead } = {}) {

@@ -44,7 +44,12 @@ export function useThread(request) {
   const [{ show, chosenStart }, setView] = useState({ show: 'all' });
   const reachBack = (wanted) => setView({ show: wanted, chosenStart: older ? { to: older } : undefined });
   const start = chosenStart ?? (firstUnread && firstUnread <= older ? { from: firstUnread } : null);
-  const past = useInfiniteQuery(threadPagesQuery(request.project_id, request.id, show, start));
+  const unreadPage = end.data?.unread_page;
+  const startsThere = Boolean(unreadPage) && unreadPage.entries[0].id === start?.from;
+  const past = useInfiniteQuery({
+    ...threadPagesQuery(request.project_id, request.id, show, start),
+    placeholderData: startsThere ? { pages: [unreadPage], pageParams: [start] } : undefined,
+  });
   const pages = past.data?.pages;
 
   const rows = useMemo(

@@ -61,14 +61,22 @@ begin
 end $$;
 
 -- The last 20 entries, or up to 200 to reach back to p_back_to: an open thread grows, and drops nothing in view.
+-- Someone who opens it far behind gets the last 10 and, as `unread_page`, the 10 from their first unread on.
 create function public.read_thread(p_project_id uuid, p_request_id uuid, p_back_to bigint default null)
 returns jsonb language plpgsql security definer set search_path = '' as $$
 declare
   caller public.memberships := private.require_role(p_project_id);
   -- A request that is still in a device's outbox has an empty thread, and so has another project's.
   known_id uuid := (select id from public.requests where id = p_request_id and project_id = p_project_id);
+  unread bigint[];
 begin
-  return private.thread_end(known_id, caller, greatest(20, (
+  if p_back_to is null then
+    unread := private.unread_comments(known_id, caller);
+    if cardinality(unread) <= 20 then return private.thread_end(known_id, caller, 20); end if;
+    return private.thread_end(known_id, caller, 10)
+      || jsonb_build_object('unread_page', private.thread_page(known_id, 'all', unread[1], null, 10));
+  end if;
+  return private.thread_end(known_id, caller, greatest(10, (
     select count(*)::int from (select from public.events where request_id = known_id and id >= p_back_to and kind <> 'mentioned' limit 200) held)));
 end $$;
 

@@ -51,8 +51,10 @@ test('a long thread opens at the first unread, pages both ways, and holds still 
   await expect(shownText(page, 'This makes the card above taller.')).toBeAttached();
   expect(await topOf(note(page, 46))).toBe(place);
 
-  await press(page, 'Show what came next');
-  await expect(page.getByRole('article')).toHaveCount(76);
+  for (const shown of [71, 76]) {
+    await press(page, 'Show what came next');
+    await expect(page.getByRole('article')).toHaveCount(shown);
+  }
   await expect(button(page, 'Show what came next')).toBeHidden();
   await press(page, 'New comments');
   await expect(entry(page, 'Fresh news')).toBeInViewport();
