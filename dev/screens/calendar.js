@@ -1,6 +1,7 @@
 import { addDays, todayAt } from '#rules/time';
 
 const press = (page, name, role = 'button') => page.getByRole(role, { name }).first().click();
+const untilBooked = (page) => page.getByLabel(', Delivery, ').first().waitFor();
 
 export default function calendar({ demo, empty }) {
   const { admin } = demo;
@@ -21,9 +22,9 @@ export default function calendar({ demo, empty }) {
       await page.mouse.down();
       await page.mouse.move(x + width / 2, y + height / 2 + 100, { steps: 5 });
     }),
-    shot('week', 'calendar?view=week'),
-    shot('month', 'calendar?view=month'),
-    shot('list', 'calendar?view=list'),
+    shot('week', 'calendar?view=week', untilBooked),
+    shot('month', 'calendar?view=month', untilBooked),
+    shot('list', 'calendar?view=list', untilBooked),
     shot('calendar-options', 'calendar', (page) => press(page, 'Calendar options')),
     shot('go-to-date', 'calendar', async (page) => {
       await press(page, 'Calendar options');
@@ -39,7 +40,7 @@ export default function calendar({ demo, empty }) {
       await page.getByRole('searchbox').fill('rebar');
       await page.getByText(/\d matches/).waitFor();
     }),
-    shot('wall', 'wall'),
+    shot('wall', 'wall', (page) => page.getByRole('group').first().waitFor()),
     emptyShot('day-empty', 'calendar'),
     emptyShot('month-empty', 'calendar?view=month'),
     emptyShot('list-empty', 'calendar?view=list'),

@@ -171,7 +171,7 @@ export function CalendarScreen() {
       </View>
       {!wide && date !== today && (
         <Floating side="left-4">
-          <Button main look="card" {...tools.today} />
+          <Button main look="soft" {...tools.today} />
         </Floating>
       )}
       {!wide && (
