@@ -1,11 +1,14 @@
+import { useIsFetching, useQueries } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { holdsSlot } from '#rules/conflicts';
-import { useRequest } from '@/features/requests/queries';
+import { closuresQuery } from '@/features/closures/queries';
+import { dayQuery, useRequest } from '@/features/requests/queries';
 import { nameOfRequest } from '@/features/requests/requestWrites';
-import { useConflicts } from '@/features/requests/useConflicts';
+import { datesTouchedBy, useConflicts } from '@/features/requests/useConflicts';
 import { lateLandingsKey } from '@/store/outbox/lateLandings';
 import { useProject } from '@/store/project';
+import { projectKey } from '@/store/queries';
 import { useRemembered } from '@/store/useRemembered';
 import { projectPath } from '@/utils/navigation';
 import { Strip } from './Strip';
@@ -17,9 +20,19 @@ function Settled({ onDone }) {
   return null;
 }
 
+/** A day that is not on screen still holds what was read before the signal went, until it has been read again. */
+function useIsBehindOn(request) {
+  const project = useProject();
+  const days = [...new Set(datesTouchedBy(request, project.time_zone))].map((date) => dayQuery(project, date));
+  const reads = useQueries({ queries: [closuresQuery(project.id), ...days] });
+  const rereading = useIsFetching({ queryKey: projectKey(project.id, 'request', request.id) });
+  return rereading > 0 || reads.some((read) => read.isStale);
+}
+
 function Landing({ request, onDone }) {
   const conflicts = useConflicts(request);
-  if (!conflicts) return null;
+  const behind = useIsBehindOn(request);
+  if (!conflicts || behind) return null;
   if (conflicts.length === 0) return <Settled onDone={onDone} />;
 
   function open() {
