@@ -1,6 +1,8 @@
-import { useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useOutbox } from '@/store/outbox/useOutbox';
 import { projectQuery } from '@/store/queries';
 import { api } from '@/utils/supabase';
+import { namesWhatIsGone, withoutWhatIsGone } from './withoutWhatIsGone';
 
 function fieldsChangedBy({ kind, from_status, to_status, details }) {
   return [
@@ -27,4 +29,19 @@ export function useLastChanges({ id, project_id }) {
       },
     }),
   );
+}
+
+// From the server, since the write's project may not be the open one, whose lists alone are kept current.
+async function equipmentInService(ids) {
+  const rows = await api.run((db) => db.from('equipment').select('id').in('id', ids).eq('active', true));
+  return rows.map(({ id }) => id);
+}
+
+/** Queues a refused write again, without whatever has left the site. */
+export function useSendAgain() {
+  const outbox = useOutbox();
+  return useMutation({
+    mutationFn: async (item) =>
+      outbox.retry(item.id, namesWhatIsGone(item) ? await withoutWhatIsGone(item, equipmentInService) : {}),
+  });
 }
