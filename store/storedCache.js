@@ -13,8 +13,8 @@ const SAVE_AFTER_MS = 1000;
 // A failed refresh does not make what was read before it any less worth showing.
 const isWorthStoring = (query) => query.state.data !== undefined && !query.meta?.fleeting;
 
-/** Keeps one person's reads on the device between runs. */
-export function createStoredCache({ storage, userId, queryClient }) {
+/** Keeps one person's reads on the device between runs. `forgetFiles` deletes what was downloaded beside them. */
+export function createStoredCache({ storage, userId, queryClient, forgetFiles }) {
   const key = cacheKey(userId);
   const pieces = inPieces(storage, PIECE_BYTES);
   let watching = false;
@@ -49,7 +49,9 @@ export function createStoredCache({ storage, userId, queryClient }) {
   /** A session that the server ended leaves its cache behind, and the next person needs the room. */
   async function dropOtherPeoples() {
     const isAnothers = (stored) => stored.startsWith(cacheKey('')) && !stored.startsWith(key);
-    for (const stored of (await storage.getAllKeys()).filter(isAnothers)) await storage.removeItem(stored);
+    const leftBehind = (await storage.getAllKeys()).filter(isAnothers);
+    if (leftBehind.length > 0) await forgetFiles?.();
+    for (const stored of leftBehind) await storage.removeItem(stored);
   }
 
   function stop() {
@@ -73,7 +75,7 @@ export function createStoredCache({ storage, userId, queryClient }) {
 
     forget() {
       stop();
-      return drop();
+      return Promise.all([drop(), forgetFiles?.()]);
     },
   };
 }

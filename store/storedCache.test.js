@@ -20,7 +20,8 @@ const comment = {
 
 async function launch(storage, userId = 'sam') {
   const queryClient = new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } });
-  const cache = createStoredCache({ storage, userId, queryClient });
+  const forgetFiles = jest.fn();
+  const cache = createStoredCache({ storage, userId, queryClient, forgetFiles });
   const outbox = createOutbox({ storage, userId, newId: randomUUID, makeRoom: cache.drop });
   await cache.start();
   await outbox.reload();
@@ -35,7 +36,7 @@ async function launch(storage, userId = 'sam') {
     );
   const day = (date) => queryClient.getQueryState(projectKey('site', 'day', ZONE, date));
   const close = () => cache.save().then(cache.stop);
-  return { queryClient, outbox, readDay, day, close, queue: () => outbox.store.getState().items };
+  return { queryClient, cache, forgetFiles, outbox, readDay, day, close, queue: () => outbox.store.getState().items };
 }
 
 test("of 5,000 requests in Android's storage, the days nearest today and the queue are there after a restart", async () => {
@@ -91,4 +92,17 @@ test("the next person's start clears a cache that was left behind", async () => 
   await app.close();
   expect((await launch(storage, 'dana')).day(today)).toBeUndefined();
   expect([...storage.values.keys()].filter((key) => key.startsWith(cacheKey('sam')))).toEqual([]);
+});
+
+test("downloaded files outlast a restart, and go at sign-out or at the next person's start", async () => {
+  const storage = android();
+  await (await launch(storage)).close();
+  const again = await launch(storage);
+  await again.close();
+  expect(again.forgetFiles).not.toHaveBeenCalled();
+
+  const next = await launch(storage, 'dana');
+  expect(next.forgetFiles).toHaveBeenCalledTimes(1);
+  await next.cache.forget();
+  expect(next.forgetFiles).toHaveBeenCalledTimes(2);
 });
