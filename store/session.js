@@ -1,6 +1,7 @@
 import { AppState, Platform } from 'react-native';
 import { create } from 'zustand';
 import { SESSION_KEY } from '@/constants/storageKeys';
+import { onChangeInOtherTab } from '@/utils/otherTabs';
 import { secureStorage } from '@/utils/secureStorage';
 import { api } from '@/utils/supabase';
 
@@ -15,16 +16,20 @@ function setUser(user) {
   useSession.setState({ user: user ? { id: user.id, email: user.email } : null });
 }
 
+// From storage, not from getSession: with no signal and an old token, that answers late and with nothing.
+const readStoredUser = () =>
+  secureStorage
+    .getItem(SESSION_KEY)
+    .then((stored) => JSON.parse(stored)?.user)
+    .catch(() => null);
+
 /** Follows the session for as long as the app runs. Gives the function that stops it. */
 export function watchSession() {
   const { auth } = api.client;
 
-  // From storage, not from getSession: with no signal and an old token, that answers late and with nothing.
-  secureStorage
-    .getItem(SESSION_KEY)
-    .then((stored) => JSON.parse(stored)?.user)
-    .catch(() => null)
-    .then((user) => useSession.getState().user === undefined && setUser(user));
+  readStoredUser().then((user) => useSession.getState().user === undefined && setUser(user));
+  // The SDK tells other tabs only of a sign-out that reached the server.
+  const stopTabs = onChangeInOtherTab(SESSION_KEY, () => readStoredUser().then(setUser));
 
   const { data } = auth.onAuthStateChange((event, session) => {
     if (session || event === 'SIGNED_OUT') setUser(session?.user);
@@ -38,6 +43,7 @@ export function watchSession() {
 
   return () => {
     data.subscription.unsubscribe();
+    stopTabs();
     appState.remove();
   };
 }

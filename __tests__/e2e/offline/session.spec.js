@@ -51,6 +51,9 @@ test("a shared tablet signs out with no signal, and the next person has none of 
   const tablet = await open(null, site.path(`calendar?date=${site.date}`));
   await signInByCode(tablet, site.member.email);
   await tablet.getByRole('link', { name: /^More/ }).waitFor();
+  const otherTab = await tablet.context().newPage();
+  await otherTab.goto(tablet.url());
+  await otherTab.getByRole('link', { name: /^More/ }).waitFor();
   const regainSignal = await loseSignal(tablet);
   await press(tablet, 'Book');
   await field(tablet, 'Title').fill('Drywall');
@@ -61,7 +64,8 @@ test("a shared tablet signs out with no signal, and the next person has none of 
   await press(tablet, 'Sign out');
   await expect(shownText(tablet, '1 change not sent yet')).toBeVisible();
   await press(dialog(tablet), 'Sign out anyway');
-  await expect(field(tablet, 'Work e-mail')).toBeVisible();
+  for (const tab of [tablet, otherTab]) await expect(field(tab, 'Work e-mail')).toBeVisible();
+  await otherTab.close();
   await regainSignal();
 
   await tablet.goto(site.path('sync'));
