@@ -3,7 +3,7 @@ import { addDays, datesFrom, todayAt } from '#rules/time';
 import { closuresQuery } from '@/features/closures/queries';
 import { prefetchThreads } from '@/features/comments/prefetchThreads';
 import { dayQuery } from '@/features/requests/queries';
-import { memberQuery } from '@/features/team/people';
+import { memberQuery, pickListQuery } from '@/features/team/people';
 import { useProject } from '@/store/project';
 import { useUserScope } from '@/store/UserScope';
 
@@ -23,6 +23,7 @@ async function fillWindow(queryClient, project) {
   const people = new Set(requests.flatMap((request) => [request.created_by, request.escort_id, request.assignee_id]));
   await Promise.all([
     queryClient.prefetchQuery(closuresQuery(project.id)),
+    queryClient.prefetchQuery(pickListQuery(project.id)),
     prefetchThreads(queryClient, project.id, [...new Set(requests.map((request) => request.id))]),
     ...[...people].filter(Boolean).map((id) => queryClient.prefetchQuery(memberQuery(project.id, id))),
   ]);

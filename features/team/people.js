@@ -4,12 +4,14 @@ import { folded } from '#rules/text';
 import { useProject } from '@/store/project';
 import { projectKey, projectQuery } from '@/store/queries';
 import { batched, chunksOf } from '@/utils/batched';
+import { useIsOnline } from '@/utils/connection';
 import { api } from '@/utils/supabase';
 
 // A small first page opens as fast on any team. Whoever scrolls past it gets larger ones.
 const pageSize = (after) => (after ? 200 : 25);
 // The ids go in the address of the call, which must stay short.
 const IDS_PER_CALL = 100;
+const PICK_LIST_SIZE = 250;
 const COLUMNS = 'user_id, display_name, company, role, email, phone, operator_of, removed_at';
 
 const readMember = batched(async (projectId, userIds) => {
@@ -46,10 +48,28 @@ const IN_GROUP = {
   operators: (person) => person.operator_of.length > 0,
 };
 
+/** The people whom a device holds unasked, so that they can be picked with no signal. */
+export const pickListQuery = (projectId) =>
+  projectQuery(projectId, ['pickList'], {
+    watches: [{ topic: 'people' }],
+    keep: true,
+    queryFn: () =>
+      api.run((db) =>
+        db
+          .from('memberships')
+          .select(COLUMNS)
+          .eq('project_id', projectId)
+          .is('removed_at', null)
+          .order('sort_name')
+          .limit(PICK_LIST_SIZE),
+      ),
+  });
+
 /** Everyone whom this device has listed or named, for when there is no signal. */
 function heldPeople(queryClient, projectId) {
   const held = (kind) => queryClient.getQueriesData({ queryKey: projectKey(projectId, kind) }).map(([, data]) => data);
-  const people = [...held('people').flatMap((list) => list?.pages.flat()), ...held('member')].filter(Boolean);
+  const listed = held('people').flatMap((list) => list?.pages.flat());
+  const people = [...listed, ...held('pickList').flat(), ...held('member')].filter(Boolean);
   return [...new Map(people.map((person) => [person.user_id, person])).values()]
     .filter((person) => !person.removed_at)
     .sort((a, b) => (folded(a.display_name) < folded(b.display_name) ? -1 : 1));
@@ -78,6 +98,7 @@ export function usePerson(userId) {
 export function usePeopleSearch(text, group = 'everyone') {
   const { id } = useProject();
   const queryClient = useQueryClient();
+  const online = useIsOnline();
   const query = text.trim();
   const found = useInfiniteQuery(
     projectQuery(id, ['people', group, query], {
@@ -92,7 +113,8 @@ export function usePeopleSearch(text, group = 'everyone') {
       select: joinPages,
     }),
   );
-  if (found.data || !found.errorUpdateCount) return found;
+  // On a dead link the call takes half a minute to fail, so being offline is reason enough.
+  if ((found.data && !found.isPlaceholderData) || (online && !found.errorUpdateCount)) return found;
 
   const held = heldPeople(queryClient, id).filter((person) => IN_GROUP[group](person) && matches(person, query));
   return held.length ? { ...found, data: held } : found;

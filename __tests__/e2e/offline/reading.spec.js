@@ -1,4 +1,5 @@
 import { addDays } from '#rules/time';
+import { seedMembers } from '../../../dev/stack/bulk.js';
 import { loseSignal } from '../../../dev/testing/signal.js';
 import { expect, test } from '../fixtures.js';
 import { block, button, choose, field, fillRequest, press, shownText } from '../steps.js';
@@ -31,6 +32,16 @@ test('days, details and pick-lists that were never opened are there offline, and
   await expect(shownText(page, 'Not on this device yet')).toBeVisible();
   await regainSignal();
   await expect(shownText(page, 'Not on this device yet')).toBeHidden();
+});
+
+test('someone far down the team can be found offline', async ({ site, open }) => {
+  await Promise.all([seedMembers(site, 60), site.addMember('Zoe Zylstra')]);
+  const page = await openCached(site, open);
+  await untilStored(page, 'Zoe Zylstra');
+  await loseSignal(page);
+  await page.goto(site.path('team'));
+  await field(page, 'Name, company or e-mail').fill('zylstra');
+  await expect(shownText(page, 'Zoe Zylstra')).toBeVisible();
 });
 
 test('nothing in a half-filled form changes when the signal drops and comes back', async ({ site, open }) => {
