@@ -2,8 +2,8 @@ import { sql } from '../../../dev/stack/database.js';
 import { edit } from '../../../dev/stack/sites.js';
 import { loseSignal } from '../../../dev/testing/signal.js';
 import { expect, test } from '../fixtures.js';
-import { block, dialog, field, fillRequest, press, shownText } from '../steps.js';
-import { bookUnsent, openCached, titlesOn } from './device.js';
+import { block, button, dialog, field, fillRequest, press, shownText } from '../steps.js';
+import { bookUnsent, openCached, titlesOn, untilStored } from './device.js';
 
 test("Friday's booking is sent on Monday through a bad link, and its author hears of the conflict", async ({
   site,
@@ -35,6 +35,18 @@ test("Friday's booking is sent on Monday through a bad link, and its author hear
   await expect(shownText(page, 'Conflict: Gate A is already booked')).toBeVisible();
   expect(await titlesOn(site)).toEqual(['Drywall', 'Rebar']);
   expect(mishaps).toEqual([]);
+});
+
+test('its author also hears of a conflict on a day that is not on screen', async ({ site, open }) => {
+  const page = await openCached(site, open);
+  await untilStored(page, '"closures"]');
+  const regainSignal = await loseSignal(page);
+  await bookUnsent(page, 'Drywall');
+  await site.book({ title: 'Rebar', gate_id: site.gateA }, site.admin);
+  await page.goto('about:blank');
+  await regainSignal();
+  await page.goto(site.path('more'));
+  await expect(button(page, '#2 Drywall was sent, and landed on a conflict.')).toBeVisible();
 });
 
 test('queued edits that meet a newer copy ask once, and mine writes only my fields @desktop', async ({
