@@ -8,7 +8,18 @@ export const DESKTOP = { ...PLACE, viewport: { width: 1440, height: 900 } };
 
 const installedChromium = () => process.env.CHROMIUM_PATH ?? findOnPath('chromium', 'chromium-browser');
 
-export const launchOptions = () => ({ executablePath: installedChromium(), args: ['--disable-gpu', '--disable-quic'] });
+const UNUSED_FEATURES = [
+  // The address bar's own pages, which each new context would otherwise load.
+  'WebUIOmniboxPopup,WebUIOmniboxAimPopup,PreloadTopChromeWebUI',
+  // This list takes the place of Playwright's, so it also has what Playwright needs off.
+  'AvoidUnnecessaryBeforeUnloadCheckSync,DestroyProfileOnBrowserClose,HttpsUpgrades,PaintHolding',
+  'AimEnabled,LensOverlay,MediaRouter,NetworkTimeServiceQuerying,OptimizationHints,PreconnectToSearch',
+];
+
+export const launchOptions = () => ({
+  executablePath: installedChromium(),
+  args: ['--disable-gpu', '--disable-quic', `--disable-features=${UNUSED_FEATURES}`],
+});
 
 export async function installChromium() {
   if (installedChromium() || existsSync(chromium.executablePath())) return;

@@ -2,6 +2,7 @@ import { cpSync, existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs
 import path from 'node:path';
 import { ScriptError, findOnPath, fingerprint, importFolder, inRoot, onExit, run } from '../shell.js';
 import { stackAddress } from './address.js';
+import { closeDatabase, sql } from './database.js';
 import { waitFor } from './waitFor.js';
 
 const CONFIG_PORT = 54321;
@@ -46,11 +47,18 @@ export async function localStack(name, port) {
       () => false,
     );
 
-  async function untilReady({ url, key }) {
+  async function untilReady() {
+    const { url, key } = stackAddress();
     await waitFor(functionsAnswer, 'the Edge Functions to start', 180_000);
+    const closed = await sql(
+      `select from pg_namespace where nspname = 'private' and coalesce(cardinality(nspacl), 1) = 1`,
+    );
     // The data API sets up its roles on its first call, and two first calls at once would collide.
     const read = () => fetch(`${url}/rest/v1/projects?limit=0`, { headers: { apikey: key } });
     await waitFor(async () => (await read()).status < 500, 'the data API to start');
+    // A light stack opens every schema to those roles as it does so. Hosted Supabase does not.
+    if (closed.length) await sql('revoke usage on schema private from anon, authenticated, service_role');
+    await closeDatabase();
   }
 
   async function boot() {
@@ -70,7 +78,8 @@ export async function localStack(name, port) {
       mailLog: /mail and codes: (.+)/.exec(printed)?.[1],
       secrets,
     };
-    await untilReady(address);
+    process.env.GATEBOARD_STACK = JSON.stringify(address);
+    await untilReady();
     writeFileSync(stateFile, JSON.stringify({ source, address }));
     return address;
   }
@@ -89,13 +98,13 @@ export async function localStack(name, port) {
   async function migrate({ afresh = false } = {}) {
     cpSync(inRoot('supabase/migrations'), path.join(workdir, 'supabase/migrations'), { recursive: true });
     await cli(afresh ? ['db', 'reset'] : ['migration', 'up', ...(isLight ? [] : ['--include-all'])]);
-    await untilReady(stackAddress());
+    await untilReady();
   }
 
   async function restart() {
     await cli(['stop']);
     await cli(['start']);
-    await untilReady(stackAddress());
+    await untilReady();
   }
 
   /** Starts the fakes. `live` is for a person at the app: they then run on a timer and print what they do. */
