@@ -20,6 +20,7 @@ export const savingDecision = (request, fields, operationId = randomUUID()) => (
 /**
  * For an admin's request form. Gives `{ saveAndApprove(original, fields), dialog }`: `original` is null for a new
  * request; the call resolves to the saved request or throws a failure; the form renders `dialog`, which asks about conflicts.
+ * Its `earlierTries()` is for a form that goes on to save another way: see `createRequest`.
  */
 export function useSaveAndApprove() {
   const project = useProject();
@@ -28,26 +29,30 @@ export function useSaveAndApprove() {
   const [question, setQuestion] = useState(null);
   // A try whose answer never came may have landed, so the next one goes under the same ids.
   const unanswered = useRef(null);
+  // What such a try turned out to have saved. From then on the form edits that.
+  const landed = useRef(null);
 
   async function send(original, fields, confirmed) {
     const isRepeat = Boolean(unanswered.current);
-    const ids = unanswered.current ?? { request: randomUUID(), operation: randomUUID() };
+    const ids = unanswered.current ?? { request: randomUUID(), operation: randomUUID(), tried: [] };
     unanswered.current = null;
     const decision = original
       ? savingDecision(original, changedFields(original, fields), ids.operation)
       : savingDecision({ id: ids.request, project_id: project.id }, fields, ids.operation);
     const saved = await deciding.mutateAsync({ ...decision, confirmed }).catch((error) => {
-      if (error instanceof Unreachable) unanswered.current = ids;
+      if (error instanceof Unreachable) unanswered.current = { ...ids, tried: [...ids.tried, fields] };
       throw error;
     });
     const typedSince = isRepeat && Object.keys(changedFields(saved, fields)).length > 0;
-    return typedSince ? { saved, isBehind: true } : { saved };
+    if (typedSince) landed.current = saved;
+    return { saved, isBehind: typedSince };
   }
 
   const askAbout = (request, conflicts) =>
     new Promise((resolve) => setQuestion({ request, conflicts, resolve })).finally(() => setQuestion(null));
 
-  async function saveAndApprove(original, fields, confirmed = []) {
+  async function saveAndApprove(opened, fields, confirmed = []) {
+    const original = landed.current ?? opened;
     const isQueued = (item) => item.state === 'waiting' && original?.unsent?.includes(item.id);
     if (outbox.store.getState().items.some(isQueued)) throw new Refusal(409, 'still_syncing');
     try {
@@ -70,5 +75,6 @@ export function useSaveAndApprove() {
       onDecide: question.resolve,
       onClose: () => question.resolve(null),
     });
-  return { saveAndApprove, dialog };
+  const earlierTries = () => ({ landed: landed.current, unanswered: unanswered.current });
+  return { saveAndApprove, earlierTries, dialog };
 }

@@ -180,3 +180,24 @@ test('an admin saves and approves in one step, and is offered that only when it 
     );
   await expect.poll(kinds).toEqual(['created', 'approved', 'edited', 'approved']);
 });
+
+test('a form books once when Send for approval follows a Save and approve whose answer was lost', async ({
+  site,
+  open,
+}) => {
+  const page = await open(site.admin, site.path(`requests/new?date=${date}&start=09:00`));
+  await field(page, 'Title').fill('Studs');
+  await page.route('**/decide-request', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await press(page, 'Save and approve');
+  await expect(shownText(page, 'Check your signal and try again')).toBeVisible();
+  await field(page, 'Notes').fill('By the north fence');
+  await press(page, 'Send for approval');
+
+  // It was approved without the note, so the note is offered as an edit.
+  await block(page, 'Studs').click();
+  await press(page, 'Compare');
+  await press(page, 'Keep mine');
+  await expect
+    .poll(() => requestsOf(site))
+    .toMatchObject([{ title: 'Studs', status: 'approved', notes: 'By the north fence' }]);
+});

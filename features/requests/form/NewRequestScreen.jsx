@@ -29,7 +29,7 @@ function NewRequest({ link, copied }) {
       action="Send for approval"
       backTo={projectPath(project.id)}
       opening={copied ? openingFrom(copied, here) : openingAt(link, here)}
-      onSave={(fields, spans) => (spans ? createSeries(fields, spans) : createRequest(fields))}
+      onSave={(fields, spans, tries) => (spans ? createSeries(fields, spans) : createRequest(fields, tries))}
       onSaved={showOnCalendar}
     />
   );

@@ -20,7 +20,8 @@ import { useRecents } from './useRecents';
 
 /**
  * The form for a new request or, given the `original`, an edit. `opening` is what it starts from, as in openings.js.
- * `onSave` gets the fields and, for a repeat, each date's span. It gives the request, which `onSaved` then gets.
+ * `onSave` gets the fields, each date's span for a repeat, and any earlier tries at Save and approve. It gives the
+ * request, which `onSaved` then gets.
  */
 export function RequestForm({ title, action, backTo, opening, original, onSave, onSaved }) {
   const project = useProject();
@@ -31,7 +32,7 @@ export function RequestForm({ title, action, backTo, opening, original, onSave, 
   const draft = useDraft(form, { defaults, original, origin, units: typedIn.units });
   const markSaved = useLeaveGuard(isDirty, draft.finish);
   const [, addRecent] = useRecents();
-  const { saveAndApprove, dialog } = useSaveAndApprove();
+  const { saveAndApprove, earlierTries, dialog } = useSaveAndApprove();
   const way = useRef(null);
   const lock = isReadOnly(project) && { key: project.archived ? 'archived' : 'plan_expired' };
 
@@ -40,7 +41,7 @@ export function RequestForm({ title, action, backTo, opening, original, onSave, 
     const spans = values.repeat && planSeries(values, values.repeat, typedIn.time_zone).booked;
     const request = await (way.current === 'approve'
       ? saveAndApprove(original ?? null, fields)
-      : onSave(fields, spans));
+      : onSave(fields, spans, earlierTries()));
     await draft.finish();
     if (!original) addRecent(request);
     markSaved();
