@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { isTalk } from './threadRows';
 
 const NEAR_END = 48;
@@ -23,8 +23,12 @@ function createScroller() {
     });
 
   function scrollTo(y) {
-    view.top = Math.max(0, y);
-    list.current?.scrollTo({ y: view.top, animated: false });
+    const top = Math.max(0, y);
+    const move = () => list.current?.scrollTo({ y: top, animated: false });
+    view.top = top;
+    move();
+    // Android scrolls before it mounts the same frame's new rows, and so can stop short of them.
+    if (Platform.OS === 'android') requestAnimationFrame(move);
   }
 
   return {
