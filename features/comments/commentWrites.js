@@ -1,8 +1,9 @@
 // The writes to a thread, as the outbox takes them.
+import { nameOfRequest } from '../requests/requestWrites.js';
 
 export function threadWrite(request, kind, what, args, more) {
-  const name = request.number ? `#${request.number} ${request.title}` : request.title;
-  return { kind, projectId: request.project_id, requestId: request.id, summary: `${what} ${name}`, args, ...more };
+  const summary = `${what} ${nameOfRequest(request)}`;
+  return { kind, projectId: request.project_id, requestId: request.id, summary, args, ...more };
 }
 
 /** `text` is the body with names for its mentions, and `quote` the comment that it answers. */
