@@ -10,7 +10,7 @@ import { Wordmark } from '@/components/Wordmark';
 import { formatShortTime } from '@/utils/format';
 
 const PICTURED = [
-  { type: 'delivery', time: '06:00', title: 'Drywall, level 4', top: 0, height: 132 },
+  { type: 'delivery', time: '06:00', title: 'Level 4 drywall', top: 0, height: 132 },
   { type: 'crane', time: '07:00', title: 'Rebar bundles', top: 64, height: 112 },
   { type: 'concrete', time: '06:30', title: 'Stair 2 landings', top: 26, height: 92 },
 ];

@@ -29,7 +29,7 @@ export function ProjectFields({ form, children }) {
         icon="globe-outline"
         label="Time zone"
         searchLabel="City, country or zone"
-        hint="Everyone sees the board in this zone, wherever they are."
+        hint="Everyone sees the board in this zone."
         options={zoneOptions(zone)}
       />
       <Field as={TimeRow} form={form} name="work_start" icon="sunny-outline" label="Work starts" />
