@@ -14,12 +14,8 @@ export function goToSection(path) {
   router.navigate(path);
 }
 
-// These two start the stack afresh. Call them from a screen outside any project.
-function restartAt(path) {
+/** Starts the stack afresh. Call it from a screen outside any project. */
+export function leaveToProjects() {
   if (router.canDismiss()) router.dismissAll();
-  router.replace(path);
+  router.replace('/projects');
 }
-
-export const enterProject = (projectId, screen = 'calendar') =>
-  restartAt({ pathname: '/enter', params: { project: projectId, to: screen } });
-export const leaveToProjects = () => restartAt('/projects');

@@ -1,6 +1,7 @@
 import { test as base, expect } from '@playwright/test';
 import { newSite } from '../../dev/stack/sites.js';
 import { openAs } from '../../dev/testing/browserSession.js';
+import '../../dev/testing/freshConnections.js';
 
 export { expect };
 

@@ -24,6 +24,7 @@ export default async function board({ demo, empty }) {
     { name: 'time-zone', person: newcomer, path: '/projects/new', act: press('Time zone') },
     { name: 'more', person: admin, path: `/enter?project=${demo.project.id}&to=more` },
     { name: 'setup', person: admin, path: demo.path('site-setup') },
+    { name: 'project-details', person: admin, path: demo.path('setup/details') },
     { name: 'setup-empty', person: empty.admin, path: empty.path('site-setup') },
     { name: 'equipment', person: admin, path: demo.path('setup/equipment'), act: press('Crane 1') },
     { name: 'gates-empty', person: empty.admin, path: empty.path('setup/gates') },

@@ -37,6 +37,14 @@ export function EmailStep({ email, onSent }) {
       />
       {problem && <Banner kind="danger" text={problem} />}
       <Button main look="brand" label={problem ? 'Try again' : 'Send code'} busy={busy} onPress={submit} />
+      {/* A try that got no answer may still have sent one, and Supabase sends no second for a minute. */}
+      {problem && (
+        <Button
+          look="plain"
+          label="I already have a code"
+          onPress={form.handleSubmit((values) => onSent(values.email))}
+        />
+      )}
       <Text size="small" tone="textHint" className="text-center">
         14 days free. No card. Unlimited people.
       </Text>

@@ -5,10 +5,11 @@ import { IconDisc } from '@/components/Fact';
 import { toast } from '@/components/Prompts';
 import { Text } from '@/components/Text';
 import { sentenceFor } from '@/constants/refusals';
-import { enterProject } from '@/utils/navigation';
+import { useEnterProject } from '@/features/shell/useEnterProject';
 import { useAnswerInvitation } from './queries';
 
 export function InvitationCard({ invitation }) {
+  const enterProject = useEnterProject();
   const answering = useAnswerInvitation(invitation);
   const answer = (accept) =>
     answering.mutateAsync(accept).then(

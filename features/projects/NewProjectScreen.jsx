@@ -14,12 +14,13 @@ import { TaskScreen } from '@/components/shell/TaskScreen';
 import { useProjectCap } from '@/features/billing/useProjectCap';
 import { ProjectFields } from '@/features/setup/ProjectFields';
 import { defaultsForDevice } from '@/features/setup/timeZones';
-import { enterProject } from '@/utils/navigation';
+import { useEnterProject } from '@/features/shell/useEnterProject';
 import { useCreateProject } from './queries';
 
 const resolver = zodResolver(newProjectSchema);
 
 export function NewProjectScreen() {
+  const enterProject = useEnterProject();
   // One id for every try, so that a retry after a lost answer makes no second project.
   const [id] = useState(() => randomUUID());
   const [defaultValues] = useState(() => ({

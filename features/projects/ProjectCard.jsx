@@ -7,11 +7,12 @@ import { Touch } from '@/components/Touch';
 import { ROLE_LABELS } from '@/constants/labels';
 import { useUser } from '@/store/UserScope';
 import { dotted, zoneCity } from '@/utils/format';
-import { enterProject } from '@/utils/navigation';
+import { useEnterProject } from '@/features/shell/useEnterProject';
 
 const ADMIN_COLOURS = { tone: 'brandText', fill: 'brandTint' };
 
 export function ProjectCard({ project }) {
+  const enterProject = useEnterProject();
   const user = useUser();
   return (
     <Touch

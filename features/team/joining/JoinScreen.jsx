@@ -16,7 +16,8 @@ import { Page } from '@/components/shell/Page';
 import { TaskScreen } from '@/components/shell/TaskScreen';
 import { sentenceFor } from '@/constants/refusals';
 import { useProfile, useSaveProfile } from '@/features/account/queries';
-import { enterProject, leaveToProjects } from '@/utils/navigation';
+import { useEnterProject } from '@/features/shell/useEnterProject';
+import { leaveToProjects } from '@/utils/navigation';
 import { readJoinCode } from './joinCode';
 import { useAskToJoin, useCodeLookUp } from './queries';
 import { TypeCodeDialog } from './TypeCodeDialog';
@@ -83,6 +84,7 @@ function WrongCode({ typed }) {
 }
 
 export function JoinScreen() {
+  const enterProject = useEnterProject();
   const typed = useLocalSearchParams().code;
   const code = readJoinCode(typed);
   const lookUp = useCodeLookUp(code);
