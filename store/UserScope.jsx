@@ -8,7 +8,7 @@ import { onReconnect } from '@/utils/connection';
 import { onChangeInOtherTab } from '@/utils/otherTabs';
 import { api } from '@/utils/supabase';
 import { createChangeFeed } from './changeFeed';
-import { forgetPhotos } from './forgetPhotos';
+import { forgetDownloads } from './forgetDownloads';
 import { createOutbox } from './outbox/createOutbox';
 import { noteLateLanding } from './outbox/lateLandings';
 import { releaseItem, sendItem, settleItem } from './outbox/senders';
@@ -25,7 +25,12 @@ export const useUser = () => useUserScope().user;
 function createScope(user) {
   const queryClient = createQueryClient();
   const feed = createChangeFeed({ queryClient, api, userId: user.id });
-  const cache = createStoredCache({ storage: AsyncStorage, userId: user.id, queryClient, forgetFiles: forgetPhotos });
+  const cache = createStoredCache({
+    storage: AsyncStorage,
+    userId: user.id,
+    queryClient,
+    forgetFiles: forgetDownloads,
+  });
   const remembered = createRemembered(user.id);
   const outbox = createOutbox({
     storage: AsyncStorage,

@@ -6,7 +6,7 @@ import { Card } from '@/components/Card';
 import { Fact } from '@/components/Fact';
 import { Text } from '@/components/Text';
 import { countOf, listOf } from '@/utils/format';
-import { HAND_OVER } from './deviceFiles';
+import { HAND_OVER } from '@/utils/exportFiles';
 
 const MISSING_LISTED = 10;
 

@@ -2,7 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 import { Refusal } from '#rules/failures';
 import { inTurn } from '@/utils/inTurn';
 import { buildExport } from './buildExport';
-import { HAND_OVER, clearExports } from './deviceFiles';
+import { HAND_OVER, clearExports } from '@/utils/exportFiles';
 import { exportSource } from './queries';
 
 // A browser drops downloads that start in one burst.

@@ -1,6 +1,6 @@
 import { Refusal } from '#rules/failures';
 import { loadJsZip } from '@/utils/fileLibraries';
-import { createFile } from './deviceFiles';
+import { createFile } from '@/utils/exportFiles';
 import { nextTurn } from './nextTurn';
 
 const WORK_MS = 30;

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { forgetPhotos } from '@/store/forgetPhotos';
+import { forgetDownloads } from '@/store/forgetDownloads';
 import { personKey, personQuery, projectKey } from '@/store/queries';
 import { useRemembered } from '@/store/useRemembered';
 import { api } from '@/utils/supabase';
@@ -13,7 +13,7 @@ async function readProjects({ client, queryKey }) {
   const projects = await api.rpc('list_projects');
   const lost = client.getQueryData(queryKey)?.filter((held) => !projects.some(({ id }) => id === held.id));
   lost?.forEach(({ id }) => client.removeQueries({ queryKey: projectKey(id) }));
-  if (lost?.length) forgetPhotos();
+  if (lost?.length) forgetDownloads();
   return projects;
 }
 

@@ -1,4 +1,4 @@
-import { shareFile } from '@/utils/shareFile';
+import { shareFile } from './shareFile';
 
 export const HAND_OVER = { verb: 'Download', icon: 'download-outline', allAtOnce: true };
 
