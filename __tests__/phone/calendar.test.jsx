@@ -1,4 +1,4 @@
-import { fireEvent, waitFor, within } from '@testing-library/react-native';
+import { act, fireEvent, waitFor, within } from '@testing-library/react-native';
 import { activateKeepAwakeAsync } from 'expo-keep-awake';
 import { BackHandler, Platform } from 'react-native';
 import { PointerType } from 'react-native-gesture-handler';
@@ -18,6 +18,17 @@ jest.mock('@/features/calendar/BlockFace', () => {
 });
 
 const date = '2031-06-10';
+const at = (y) => ({ x: 90, y, pointerType: PointerType.TOUCH });
+
+function longPress(from, to = from) {
+  const { handlers } = getByGestureTestId('move');
+  act(() => {
+    handlers.onBegin(at(from));
+    handlers.onStart(at(from));
+    handlers.onUpdate(at(to));
+    handlers.onEnd(at(to), true);
+  });
+}
 
 test('each view shows a booking, a filter hides it and search finds it', async () => {
   const site = await newSite();
@@ -49,7 +60,6 @@ test('a drag draws no other block again until the drop, and a tap on a slot open
 
   // The grid opens with the first booking at its top, and an hour is 100 high.
   const { handlers } = getByGestureTestId('move');
-  const at = (y) => ({ x: 90, y, pointerType: PointerType.TOUCH });
   fireEvent(screen.getByLabelText('Hours'), 'layout', { nativeEvent: { layout: { width: 750, height: 1334 } } });
   BlockFace.mockClear();
   handlers.onBegin(at(60));
@@ -63,12 +73,37 @@ test('a drag draws no other block again until the drop, and a tap on a slot open
   handlers.onEnd(at(212), true);
   await screen.findByLabelText(/^Drywall, Delivery, 10:30.*conflict$/);
 
-  const lane = screen.getByLabelText('Gate B');
-  fireEvent.press(within(lane).getByTestId('slots', { includeHiddenElements: true }), {
-    nativeEvent: { locationY: 1510 },
-  });
+  const slots = within(screen.getByLabelText('Gate B')).getByTestId('slots', { includeHiddenElements: true });
+  fireEvent(slots, 'touchStart', { nativeEvent: { locationY: 1510 } });
+  fireEvent.press(slots, { nativeEvent: { locationY: 2 } });
   await screen.findByLabelText(/^Start: 3:00\sPM/);
   expect(screen.getByLabelText('Gate: Gate B')).toBeOnTheScreen();
+});
+
+test('a finger that rests on an empty slot still scrolls the grid, and a slow tap still books', async () => {
+  const site = await newSite();
+  await site.book({ date, title: 'Drywall', gate_id: site.gateB });
+  await openApp(site.member, site.path(`calendar?date=${date}`));
+  await screen.findByLabelText(/^Drywall, /);
+
+  // From 9:00 at the top, two hours back.
+  longPress(30, 230);
+  longPress(30);
+  await screen.findByLabelText(/^Start: 7:00\sAM/);
+  expect(screen.getByLabelText('Gate: Gate A')).toBeOnTheScreen();
+});
+
+test('a week that opens on a late day has its names over their columns before any scroll', async () => {
+  const site = await newSite();
+  await site.book({ date: '2031-06-14', title: 'Drywall' });
+  await site.book({ date: '2031-06-14', title: 'Rebar' });
+  await openApp(site.member, site.path('calendar?view=week&date=2031-06-14'));
+  await screen.findByLabelText(/^Drywall, /);
+
+  const { x } = screen.getByLabelText('Hours').findByProps({ horizontal: true }).props.contentOffset;
+  expect(x).toBeGreaterThan(0);
+  const names = screen.getByTestId('column-names', { includeHiddenElements: true });
+  await waitFor(() => expect(names).toHaveStyle({ transform: [{ translateX: -x }] }));
 });
 
 test('the wall board keeps the screen awake and, once locked, swallows the back button and leaves by signing out', async () => {

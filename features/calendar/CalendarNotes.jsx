@@ -1,10 +1,11 @@
+import dayjs from 'dayjs';
 import { View } from 'react-native';
 import { toSite } from '#rules/time';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { useLayout } from '@/components/useLayout';
 import { useProject } from '@/store/project';
-import { countOf, deviceZone, dotted, zoneCity } from '@/utils/format';
+import { countOf, dotted, zoneCity } from '@/utils/format';
 import { useFreshness } from './useFreshness';
 
 /** The header's second line: how fresh the board is and, while it can be trusted, how much is on it. */
@@ -23,7 +24,7 @@ export function BoardSummary({ count }) {
 export function SiteTimeNote({ date }) {
   const zone = useProject().time_zone;
   const noon = `${date}T12:00:00Z`;
-  if (toSite(noon, zone).time === toSite(noon, deviceZone()).time) return null;
+  if (toSite(noon, zone).time === dayjs(noon).format('HH:mm')) return null;
   return (
     <View className="flex-row items-center justify-center gap-1.5 bg-brandTint px-3 py-1">
       <Icon name="globe-outline" size={14} tone="brandText" />

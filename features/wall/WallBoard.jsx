@@ -110,7 +110,8 @@ export function WallBoard({ controls }) {
   useStayAwake();
 
   const margins = {
-    paddingHorizontal: 28 * unit,
+    paddingLeft: insets.left + 28 * unit,
+    paddingRight: insets.right + 28 * unit,
     paddingTop: insets.top + 20 * unit,
     paddingBottom: insets.bottom + 8 * unit,
   };

@@ -24,11 +24,12 @@ export function ColumnNames({ columns, scroll, overflows }) {
       </View>
       <View aria-hidden className="flex-1 overflow-hidden">
         <Animated.View
+          testID="column-names"
           style={{
             flexDirection: 'row',
             alignItems: 'center',
             minHeight: 34,
-            transform: [{ translateX: Animated.multiply(scroll.sideways, -1) }],
+            transform: [{ translateX: scroll.namesShift }],
           }}
         >
           {columns.map(({ id, name, width, current }) => (

@@ -1,4 +1,4 @@
-import { memo, startTransition, useEffect, useState } from 'react';
+import { memo, useRef } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { DAY_MINUTES, timeOf } from '#rules/time';
 import { Icon } from '@/components/Icon';
@@ -10,9 +10,9 @@ import { formatTime } from '@/utils/format';
 import { Hatch, closedHours, closedWords } from '../Closed';
 import { RequestBlock } from '../RequestBlock';
 import { UNKNOWN_WORDS } from '../UnknownDays';
-import { minutesAt, yOf } from './gridLayout';
+import { slotAt, yOf } from './gridLayout';
+import { useIsDrawn } from './useIsDrawn';
 
-const SLOT_MINUTES = 30;
 const LABEL_EVERY = yOf(180);
 
 /** Said again all the way down, so that it is in view wherever the grid is scrolled to. */
@@ -74,26 +74,14 @@ function Fold({ fold, onPress }) {
   );
 }
 
-function useAfterFirstFrame() {
-  const [after, setAfter] = useState(false);
-  useEffect(() => {
-    const frame = requestAnimationFrame(() => startTransition(() => setAfter(true)));
-    return () => cancelAnimationFrame(frame);
-  }, []);
-  return after;
-}
-
-/** A lane or a day. The blocks between `firstTop` and `firstBottom` are drawn at once, and the rest just after. */
+/** A lane or a day. */
 export const GridColumn = memo(function GridColumn(props) {
-  const { column, firstTop, firstBottom, zone, now, unread, conflictsOf, selectedId, onOpen, onSlot, onFold } = props;
-  const whole = useAfterFirstFrame();
-  const isDrawn = ({ frame }) => whole || (frame.top < firstBottom && frame.top + frame.height > firstTop);
+  const { column, zone, now, unread, conflictsOf, selectedId, onOpen, onSlot, onFold } = props;
+  const isDrawn = useIsDrawn(props);
 
-  function pressSlot({ nativeEvent }) {
-    // A browser's click has its own name for the place.
-    const minutes = minutesAt(nativeEvent.locationY ?? nativeEvent.offsetY);
-    onSlot(column, timeOf(Math.floor(Math.min(Math.max(minutes, 0), DAY_MINUTES - 1) / SLOT_MINUTES) * SLOT_MINUTES));
-  }
+  // A browser's click has its `offsetY`. Android measures a touch's end from whatever block it has slid onto.
+  const touchedY = useRef(0);
+  const pressSlot = ({ nativeEvent }) => onSlot(column, slotAt(nativeEvent.offsetY ?? touchedY.current));
 
   function drawBlock({ span, frame }) {
     if (span.closure) return <ClosedBlock key={span.id} span={span} frame={frame} />;
@@ -122,6 +110,7 @@ export const GridColumn = memo(function GridColumn(props) {
         accessible={false}
         aria-hidden
         tabIndex={-1}
+        onTouchStart={({ nativeEvent }) => (touchedY.current = nativeEvent.locationY)}
         onPress={pressSlot}
         className="absolute inset-0 border-l border-line"
       />

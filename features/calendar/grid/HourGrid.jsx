@@ -9,7 +9,7 @@ import { ColumnNames } from './ColumnNames';
 import { FoldDialog } from './FoldDialog';
 import { DragReadout, Ghost } from './Ghost';
 import { GridColumn } from './GridColumn';
-import { GUTTER, yOf } from './gridLayout';
+import { GUTTER, blockAt, columnAt, foldAt, slotAt, yOf } from './gridLayout';
 import { Hours, NowLine } from './Hours';
 import { useDrag } from './useDrag';
 import { useDragSurface } from './useDragSurface';
@@ -30,9 +30,18 @@ export function HourGrid({ columns, size, focus, conflictsOf, selectedId, onOpen
   const content = { width: columns.at(-1).left + columns.at(-1).width, height: HEIGHT };
   const opening = useOpening(focus, columns, window, content);
   const scroll = useGridScroll(opening, content);
-  const { drag, gesture } = useDrag(columns, scroll);
+  const { drag, gesture } = useDrag(columns, scroll, tapAt);
   const surface = useDragSurface(drag);
   const opensInView = ({ left, width }) => left < opening.x + window.width && left + width > opening.x;
+
+  function tapAt(point) {
+    const column = columnAt(columns, point.x);
+    const request = blockAt(column, point)?.span.request;
+    const folded = foldAt(column, point);
+    if (request) onOpen(request);
+    else if (folded) setFold(folded);
+    else onSlot(column, slotAt(point.y));
+  }
 
   return (
     <View className="flex-1 bg-card">
@@ -49,7 +58,7 @@ export function HourGrid({ columns, size, focus, conflictsOf, selectedId, onOpen
               contentOffset={{ x: 0, y: opening.y }}
               contentContainerStyle={styles.hours}
             >
-              <Hours />
+              <Hours firstTop={opening.y} firstBottom={opening.y + window.height} />
               <Animated.ScrollView
                 {...scroll.across}
                 horizontal

@@ -7,19 +7,24 @@ import { useProject } from '@/store/project';
 import { formatHour } from '@/utils/format';
 import { offHoursOf } from '../dayLayout';
 import { HOUR_HEIGHT, yOf } from './gridLayout';
+import { useIsDrawn } from './useIsDrawn';
 
-const HOURS = Array.from({ length: 24 }, (_, hour) => timeOf(hour * 60));
+const HOURS = Array.from({ length: 24 }, (_, hour) => ({
+  time: timeOf(hour * 60),
+  frame: { top: hour * HOUR_HEIGHT, height: HOUR_HEIGHT },
+}));
 
 /** What lies under the columns: a line and a label for each hour, and a shade outside the work hours. */
-export const Hours = memo(function Hours() {
+export const Hours = memo(function Hours(props) {
+  const isDrawn = useIsDrawn(props);
   const hour = [styles.hour, { borderTopColor: useTheme().colors.line }];
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
       {offHoursOf(useProject()).map(({ from, to }) => (
         <View key={to} className="absolute inset-x-0 bg-offHours" style={{ top: yOf(from), height: yOf(to - from) }} />
       ))}
-      {HOURS.map((time) => (
-        <Text key={time} size="caption" tone="textHint" allowFontScaling={false} style={hour}>
+      {HOURS.filter(isDrawn).map(({ time, frame }) => (
+        <Text key={time} size="caption" tone="textHint" allowFontScaling={false} style={[hour, frame]}>
           {formatHour(time)}
         </Text>
       ))}
@@ -42,6 +47,6 @@ export function NowLine({ columns, now }) {
 }
 
 const styles = StyleSheet.create({
-  hour: { position: 'relative', height: HOUR_HEIGHT, borderTopWidth: 1, paddingLeft: 6, paddingTop: 2 },
+  hour: { position: 'absolute', left: 0, right: 0, borderTopWidth: 1, paddingLeft: 6, paddingTop: 2 },
   now: { position: 'absolute', flexDirection: 'row', alignItems: 'center', pointerEvents: 'none' },
 });

@@ -8,11 +8,12 @@ const LONGEST_FRAME_MS = 50;
 /**
  * One drag at a time over a whole grid. Points are measured from the corner of the part that scrolls.
  * What is held lives in `store`, which only the ghost reads, so no block draws again until the drop.
- * `grid()` gives the grid as it is now.
+ * `grid()` gives the grid as it is now. Where a long press `takesTouch` from the views under it, one that moves
+ * no block still scrolls or taps.
  */
 export function createDrag(grid) {
   const store = createStore(() => ({ held: null, landing: null }));
-  let began, pointer, frame, refused;
+  let began, anchor, pointer, frame, refused;
   let travelled = false;
 
   function onGrid({ x, y }) {
@@ -62,16 +63,16 @@ export function createDrag(grid) {
       travelled = false;
     },
     lift() {
-      if (store.getState().held || began.x < 0) return;
-      const point = onGrid(began);
-      const origin = columnAt(grid().columns, point.x);
-      const block = blockAt(origin, point);
-      if (!block?.span.request) return;
+      if (store.getState().held) return;
+      anchor = onGrid(began);
+      const origin = columnAt(grid().columns, anchor.x);
+      const block = blockAt(origin, anchor);
+      if (began.x < 0 || !block?.span.request) return;
       if (!grid().mayMove(block.span.request)) {
         refused = block.span.request;
         return;
       }
-      store.setState({ held: { ...block, origin, y: point.y } });
+      store.setState({ held: { ...block, origin, y: anchor.y } });
       follow();
       scrollAtEdges();
     },
@@ -79,7 +80,8 @@ export function createDrag(grid) {
       pointer = point;
       travelled ||= Math.hypot(point.x - began.x, point.y - began.y) > STILL_WITHIN;
       if (store.getState().held) follow();
-      else if (refused && travelled) {
+      else if (grid().takesTouch) grid().scroll.to({ x: anchor.x - point.x, y: anchor.y - point.y });
+      if (refused && travelled) {
         grid().onRefuse(refused);
         refused = null;
       }
@@ -88,6 +90,7 @@ export function createDrag(grid) {
       const { held, landing } = store.getState();
       cancel();
       if (landing?.moved) grid().onDrop(held.span.request, landing.slot);
+      else if (grid().takesTouch && !travelled && began.x >= 0) grid().onTap(anchor);
     },
   };
 }

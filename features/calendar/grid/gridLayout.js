@@ -1,4 +1,5 @@
 // Where everything on the hour grid goes, in points.
+import { DAY_MINUTES, timeOf } from '#rules/time';
 import { clustersOf, mostTracksOf } from '../dayLayout';
 
 export const GUTTER = 48;
@@ -7,6 +8,7 @@ export const READABLE_WIDTH = 56;
 const COMFORTABLE_WIDTH = 76;
 const FOLD_WIDTH = 50;
 const FOLD_MINUTES = 60;
+const SLOT_MINUTES = 30;
 const GAP = 2;
 
 export const yOf = (minutes) => (minutes / 60) * HOUR_HEIGHT;
@@ -90,9 +92,16 @@ export function placeColumns(columns, { room, narrowest, widest, squeeze }) {
 /** The column under a point, or the nearest one. */
 export const columnAt = (columns, x) => columns.find((column) => x < column.left + column.width) ?? columns.at(-1);
 
-export function blockAt(column, { x, y }) {
+function isUnder(column, { x, y }) {
   const inside = (value, start, length) => value >= start && value <= start + length;
-  return column.blocks.find(
-    ({ frame }) => inside(x - column.left, frame.left, frame.width) && inside(y, frame.top, frame.height),
-  );
+  return ({ frame }) => inside(x - column.left, frame.left, frame.width) && inside(y, frame.top, frame.height);
+}
+
+export const blockAt = (column, point) => column.blocks.find(isUnder(column, point));
+export const foldAt = (column, point) => column.folds.find(isUnder(column, point));
+
+/** The start of the half hour at this height, as 'HH:mm'. */
+export function slotAt(y) {
+  const minutes = Math.min(Math.max(minutesAt(y), 0), DAY_MINUTES - 1);
+  return timeOf(Math.floor(minutes / SLOT_MINUTES) * SLOT_MINUTES);
 }

@@ -12,6 +12,7 @@ import { createDrag } from './createDrag';
 import { GUTTER } from './gridLayout';
 
 const LONG_PRESS_MS = 350;
+const NATIVE = Platform.OS !== 'web';
 
 function whyFixed(request, project) {
   if (isReadOnly(project)) return 'This project is read-only, so nothing can be moved.';
@@ -34,13 +35,13 @@ function gestureFor(drag) {
   const held = pan((pointer) => pointer !== PointerType.KEY)
     .activateAfterLongPress(LONG_PRESS_MS)
     .withTestId('move');
-  if (Platform.OS !== 'web') return held;
+  if (NATIVE) return held;
   // A mouse does not scroll by dragging, so it need not wait.
   return Gesture.Simultaneous(held, pan((pointer) => pointer === PointerType.MOUSE).minDistance(9));
 }
 
 /** Long-press and drag for a grid's blocks: the `drag`, and the `gesture` that drives it. */
-export function useDrag(columns, scroll) {
+export function useDrag(columns, scroll, onTap) {
   const project = useProject();
   const move = useMove();
   const allowedActions = useAllowedActions();
@@ -48,10 +49,12 @@ export function useDrag(columns, scroll) {
   const grid = useSteady(() => ({
     columns,
     scroll,
+    onTap,
+    takesTouch: NATIVE,
     zone: project.time_zone,
     mayMove: (request) => allowedActions(request).includes('edit'),
     onRefuse: (request) => toast(whyFixed(request, project)),
-    onSnap: () => Platform.OS !== 'web' && selectionAsync().catch(() => {}),
+    onSnap: () => NATIVE && selectionAsync().catch(() => {}),
     onDrop: (request, slot) =>
       slot ? move(request, slot) : toast('Not moved. The clocks go forward and skip that time.'),
   }));

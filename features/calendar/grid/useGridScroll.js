@@ -2,6 +2,8 @@ import { createRef, useLayoutEffect, useState } from 'react';
 import { Animated, Platform } from 'react-native';
 import { GUTTER } from './gridLayout';
 
+const NATIVE = Platform.OS !== 'web';
+
 function createScroll() {
   const views = { x: createRef(), y: createRef() };
   const offset = { x: 0, y: 0 };
@@ -18,6 +20,8 @@ function createScroll() {
       if (next === offset[axis]) continue;
       offset[axis] = next;
       views[axis].current.scrollTo({ [axis]: next, animated: false });
+      // iOS sends no scroll event for the offset that a view is made with.
+      if (NATIVE && axis === 'x') sideways.setValue(next);
     }
   }
   const note = (axis) => (event) => {
@@ -28,7 +32,7 @@ function createScroll() {
     offset,
     window,
     content,
-    sideways,
+    namesShift: Animated.multiply(sideways, -1),
     to,
     by: ({ x, y }) => (x || y) && to({ x: offset.x + x, y: offset.y + y }),
     onLayout({ nativeEvent: { layout } }) {
@@ -40,7 +44,7 @@ function createScroll() {
       ref: views.x,
       scrollEventThrottle: 16,
       onScroll: Animated.event([{ nativeEvent: { contentOffset: { x: sideways } } }], {
-        useNativeDriver: Platform.OS !== 'web',
+        useNativeDriver: NATIVE,
         listener: note('x'),
       }),
     },
