@@ -11,6 +11,11 @@ Notifications.setNotificationHandler({
   }),
 });
 
+// Once asking for the token has failed, as with no signal, expo-notifications repeats that failure until the app
+// restarts. The system tries again by itself, and announces the token that it gets.
+let announced = null;
+Notifications.addPushTokenListener((device) => (announced = device));
+
 /** Android asks for no permission until there is a channel. */
 async function openChannel() {
   if (Platform.OS !== 'android') return;
@@ -33,11 +38,12 @@ export const devicePush = {
   // The token is APNs' or FCM's own, and belongs to the device. The server ties it to the person.
   async register() {
     await openChannel();
-    const { data, type } = await Notifications.getDevicePushTokenAsync();
-    return { token: data, platform: type };
+    const device = await Notifications.getDevicePushTokenAsync().catch(() => announced);
+    return device && { token: device.data, platform: device.type };
   },
 
   async unregister() {
+    announced = null;
     await Promise.all([Notifications.dismissAllNotificationsAsync(), Notifications.unregisterForNotificationsAsync()]);
   },
 

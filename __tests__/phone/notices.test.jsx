@@ -1,11 +1,17 @@
 import { act, waitFor } from '@testing-library/react-native';
-import { phone, setNotificationChannelAsync, unregisterForNotificationsAsync } from 'expo-notifications';
+import {
+  getDevicePushTokenAsync,
+  phone,
+  setNotificationChannelAsync,
+  unregisterForNotificationsAsync,
+} from 'expo-notifications';
 import { Platform } from 'react-native';
 import { sql } from '@/dev/stack/database';
 import { deviceAt, newDevice } from '@/dev/stack/pushes';
 import { runSchedule } from '@/dev/stack/scheduledRun';
 import { newSite } from '@/dev/stack/sites';
 import { openApp, pickClock, screen, tap } from '@/dev/testing/phone';
+import { devicePush } from '@/gateways/pushDevice';
 
 // The presets pass for Expo Go, where the app goes without push.
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
@@ -22,6 +28,7 @@ jest.mock('expo-notifications', () => {
     token: `fake-${require('node:crypto').randomUUID()}`,
     permission: { granted: false, status: 'denied', canAskAgain: true },
     lastResponse: null,
+    announce: (token) => events.emit('token', token),
     receive: (payload) => events.emit('received', notificationOf(payload)),
     tap(payload) {
       phone.lastResponse = { notification: notificationOf(payload) };
@@ -33,7 +40,8 @@ jest.mock('expo-notifications', () => {
     AndroidImportance: { HIGH: 6 },
     setNotificationHandler() {},
     setNotificationChannelAsync: jest.fn(async () => null),
-    getDevicePushTokenAsync: async () => ({ type: require('react-native').Platform.OS, data: phone.token }),
+    getDevicePushTokenAsync: jest.fn(async () => ({ type: require('react-native').Platform.OS, data: phone.token })),
+    addPushTokenListener: listenTo('token'),
     unregisterForNotificationsAsync: jest.fn(async () => {}),
     dismissAllNotificationsAsync: async () => {},
     getPermissionsAsync: async () => phone.permission,
@@ -87,4 +95,12 @@ test('a tap that started the app opens Approvals, and is then forgotten', async 
   await openApp(site.admin, '/');
   expect(await screen.findByRole('heading', { name: 'Approvals' })).toBeOnTheScreen();
   expect(phone.lastResponse).toBeNull();
+});
+
+test('when asking for the token fails, the one that the system announces later is taken', async () => {
+  const noSignal = new Error('Fetching the token failed');
+  getDevicePushTokenAsync.mockRejectedValueOnce(noSignal).mockRejectedValueOnce(noSignal);
+  expect(await devicePush.register()).toBeNull();
+  phone.announce({ type: Platform.OS, data: 'late' });
+  expect(await devicePush.register()).toEqual({ token: 'late', platform: Platform.OS });
 });

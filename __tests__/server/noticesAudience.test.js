@@ -85,6 +85,35 @@ test('someone with many parts in a request hears once, if any of their switches 
   expect(pushes).toHaveLength(2);
 });
 
+test('an assignee hears when the request is given to someone else, or to nobody', async () => {
+  const site = await newSite();
+  const first = await listenAs(site, await site.addMember('Luis Romero'));
+  const second = await listenAs(site, await site.addMember('Priya Nair'));
+  let request = await site.book();
+  for (const assignee_id of [first.id, second.id, null]) {
+    request = await decide(site.admin, request, 'assign', { assignee_id });
+    await runSchedule();
+  }
+  const remarks = async (person) => (await person.news()).pushes.map(({ body }) => body.split('\n').at(-1));
+  expect(await remarks(first)).toEqual(['Assigned by Dana Ortiz', 'Dana Ortiz assigned it to Priya Nair']);
+  expect(await remarks(second)).toEqual(['Assigned by Dana Ortiz', 'Dana Ortiz took the assignee off']);
+});
+
+test('an operator hears that a move is not yet approved, and then that it was rejected', async () => {
+  const site = await newSite();
+  const operator = await listenAs(site, await site.addMember('Priya Nair'), { decisions: false });
+  await makeOperator(site, operator, site.crane);
+  const approved = await site.approve(await site.book({ equipment_ids: [site.crane] }));
+  await runSchedule().then(operator.news);
+  const moved = await edit(site.member, approved, { gate_id: site.gateB });
+  await runSchedule();
+  await decide(site.admin, moved, 'reject', { reason: 'No room' }).then(runSchedule);
+  expect((await operator.news()).pushes).toMatchObject([
+    { title: 'Moved: #1 Drywall, level 4', body: expect.stringMatching(/Crane 1, subject to approval$/) },
+    { title: 'Rejected: #1 Drywall, level 4' },
+  ]);
+});
+
 test('events that waited for the run are each told as they were, and ask no approval for what is decided', async () => {
   const site = await newSite();
   const second = await site.addMember('Marcus Webb', { role: 'admin' });

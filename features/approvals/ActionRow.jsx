@@ -11,7 +11,7 @@ export function ActionRow({ request, actions, desk, review, looks, inert, before
   const allowed = useAllowedActions()(request);
   const offered = actions.filter((action) => allowed.includes(action));
   const underWay = desk.busyWith(request);
-  if (offered.length === 0) return null;
+  if (offered.length === 0 && !before) return null;
 
   function button(action) {
     const { canWait, ...look } = BUTTONS[action];

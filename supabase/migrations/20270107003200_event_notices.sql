@@ -67,7 +67,12 @@ begin
   with happened as materialized (
     select e.id, e.request_id, e.details, e.to_status, r.status as status_now, private.cause_of(e) as cause,
       case when e.kind in ('approved', 'rejected') then 'decisions' else 'realtime' end as switch,
-      r.escort_id, array[r.created_by, r.assignee_id, r.escort_id, (e.details #>> '{changes,escort_id,from}')::uuid] as involved,
+      r.escort_id, array[
+        r.created_by, r.assignee_id, r.escort_id,
+        -- Whoever is taken off a request hears of that too.
+        (e.details #>> '{changes,escort_id,from}')::uuid,
+        case e.kind when 'assigned' then (private.request_after(e.request_id, e.id - 1)).assignee_id end
+      ] as involved,
       r.equipment_ids || array(select jsonb_array_elements_text(e.details #> '{changes,equipment_ids,from}')::uuid) as equipment_ids
     from public.events e left join private.request_after(e.request_id, e.id) r on true
     where e.id = any (p_event_ids)
@@ -84,10 +89,10 @@ begin
       unnest(involved || array(select f.user_id from public.follows f where f.request_id = h.request_id and f.following))
     from happened h where cause <> 'mentioned'
     union all
-    -- An operator first hears of a request when it is approved.
+    -- An operator first hears of a request when it is approved. A move that is then rejected takes it off their day.
     select 5, cause, 'operator', id, request_id, private.operators_of(p_project_id, equipment_ids) from happened h
     where (cause in ('approved', 'restored', 'edited') and to_status = 'approved')
-      or (cause in ('moved', 'voided') and (
+      or (cause in ('moved', 'rejected', 'voided') and (
         select bool_or(e.to_status = 'approved') from public.events e where e.request_id = h.request_id and e.id < h.id))
   ), for_admins (id, kind) as (
     select id, case
@@ -156,6 +161,7 @@ begin
   return coalesce(private.requests_in_brief(requests), '{}') || jsonb_build_object(
     'cause', cause, 'note', p_first.note,
     'was', case cause when 'moved' then private.request_in_brief(private.request_after(p_first.request_id, p_first.id - 1)) end,
+    'undecided', case cause when 'moved' then (private.request_by_id(p_first.request_id)).status = 'pending' end,
     'changed', case cause when 'edited' then array(select jsonb_object_keys(p_first.details -> 'changes')) end
   ) || (
     select coalesce(jsonb_object_agg(key, value), '{}') from jsonb_each(p_first.details)

@@ -79,7 +79,11 @@ function remarkOf(notice, whenAndWhere) {
   const { kind, cause, actor = 'Someone', note, was, changed, assignee } = notice;
   if (notice.comment_id) return notice.comment ? `${actor}: ${notice.comment}` : 'This comment was deleted.';
   if (note) return `${actor}: ${note}`;
-  if (was && notice.count === 1) return `${actor} moved it from ${whenAndWhere(was)}`;
+  if (was && notice.count === 1) {
+    // Or an operator would take the new time as settled.
+    const proviso = kind === 'moved' && notice.undecided ? ', subject to approval' : '';
+    return `${actor} moved it from ${whenAndWhere(was)}${proviso}`;
+  }
   if (changed) return `${actor} changed the ${changed.map((field) => FIELD_WORDS[field] ?? field).join(', ')}`;
   if (kind === 'assigned') return assignee ? `${actor} assigned it to ${assignee}` : `${actor} took the assignee off`;
   return DEEDS[cause] && `${DEEDS[cause]} by ${actor}`;
