@@ -5,7 +5,7 @@ import { IMPORT_KINDS } from '#rules/importRows';
 import { isZone } from '#rules/time';
 import { TRANSFER_REFUSALS } from '../../constants/refusals/transfer.js';
 import { openFile } from '../../features/import/reading/openFile.js';
-import { readImport } from '../../features/import/reading/readImport.js';
+import { readImport, readRows } from '../../features/import/reading/readImport.js';
 import { ScriptError } from '../shell.js';
 
 const USAGE = `Usage: npm run -s read-import -- ${IMPORT_KINDS.join('|')} FILE [--zone America/New_York] [--answers '{"dateOrder":"dayFirst"}']`;
@@ -47,11 +47,12 @@ export default async function readImportFile(args) {
   const bytes = await readFile(file).catch((error) => Promise.reject(new ScriptError(error.message)));
 
   try {
-    const { rows, errors, questions } = readImport(kind, await openFile(bytes), zone, answers);
+    const reading = readImport(kind, await openFile(bytes), zone, answers);
+    const { rows, errors } = await readRows(reading);
     const printed = {
       rows: rows.map(printedRow),
       errors: errors.map(({ row, reason }) => ({ row, reason })),
-      questions: questions.filter(({ answer }) => answer === undefined),
+      questions: reading.questions.filter(({ answer }) => answer === undefined),
     };
     console.log(JSON.stringify(printed, null, 2));
   } catch (error) {

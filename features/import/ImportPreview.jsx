@@ -17,7 +17,6 @@ import { TableHead, TableRow, VerdictCounts } from './PreviewTable';
 import { useAddMissing, useConfirmImport, useImportCheck } from './queries';
 import { AnsweredQuestion, OpenQuestion } from './Questions';
 import { useReading } from './useReading';
-import { verdictsOf } from './verdicts';
 
 const MOST_LISTED = 20;
 
@@ -66,7 +65,7 @@ export function ImportPreview({ kind, file, backTo, picking, onRestart, onSaved 
   const enabled = ({ state }) => readable && (!state.data || saving.isIdle || saving.error instanceof Refusal);
   const check = useImportCheck({ kind, file, answers, reading, enabled });
 
-  const lines = useMemo(() => check.data && verdictsOf(reading, check.data), [reading, check.data]);
+  const lines = check.data?.lines;
   const only = lines?.[wanted]?.length ? wanted : null;
   const shown = useMemo(() => lines?.[only] ?? Object.values(lines ?? {}).flat(), [lines, only]);
   const valid = lines?.ready.length ?? 0;

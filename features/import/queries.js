@@ -1,9 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
 import { Refusal } from '#rules/failures';
+import { nextTurn } from '@/features/export/nextTurn';
 import { useProject, useProjectMutation } from '@/store/project';
 import { projectQuery } from '@/store/queries';
 import { api } from '@/utils/supabase';
+import { readRows } from './reading/readImport';
 import { kindNamedBy } from './reading/rowReaders';
+import { verdictsOf } from './verdicts';
 
 const JOBS_SHOWN = 5;
 const NAMED_IN_FILES = ['gates', 'equipment', 'features'];
@@ -14,7 +17,7 @@ async function confirm(job) {
   return ended;
 }
 
-/** The server's verdict on the rows that the device read from this file, under these answers. */
+/** Reads this file's rows under these answers and has the server check them. Gives `{ job, missing, lines }`. */
 export function useImportCheck({ kind, file, answers, reading, enabled }) {
   const { id, time_zone } = useProject();
   return useQuery(
@@ -22,14 +25,17 @@ export function useImportCheck({ kind, file, answers, reading, enabled }) {
       watches: NAMED_IN_FILES.map((topic) => ({ topic })),
       fleeting: true,
       enabled,
-      queryFn: () =>
-        api.invoke('check-import', {
+      async queryFn() {
+        const read = await readRows(reading, nextTurn);
+        const { job, missing, ...checked } = await api.invoke('check-import', {
           project_id: id,
           kind,
           file_name: file.name,
-          rows: reading.rows.map(({ row, fields }) => ({ row, fields })),
-          unread_rows: reading.errors.length,
-        }),
+          rows: read.rows.map(({ row, fields }) => ({ row, fields })),
+          unread_rows: read.errors.length,
+        });
+        return { job, missing, lines: verdictsOf(read, checked) };
+      },
     }),
   );
 }

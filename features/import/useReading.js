@@ -12,7 +12,7 @@ export function useReading(kind, file) {
       return readImport(kind, file.sheets, zone, answers);
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
-      return { refusal: error, questions: [], rows: [], errors: [] };
+      return { refusal: error, questions: [], rowCount: 0 };
     }
   }, [kind, file, zone, answers]);
 

@@ -61,13 +61,25 @@ begin
   return jsonb_build_object('job', to_jsonb(job), 'held', held, 'conflicts', conflicts);
 end $$;
 
+-- What private.insert_request does, in one statement, so that the tables' triggers run once and not for each row.
 create function private.import_requests(p_job public.import_jobs, p_rows jsonb)
 returns void language plpgsql set search_path = '' as $$
+declare
+  last_number constant int := (select coalesce(max(number), 0) from public.requests where project_id = p_job.project_id);
+  saved_at constant timestamptz := clock_timestamp();
+  blank constant public.requests := jsonb_populate_record(null::public.requests, jsonb_build_object(
+    'project_id', p_job.project_id, 'status', 'pending', 'created_by', auth.uid(), 'created_at', saved_at, 'updated_at', saved_at));
 begin
-  insert into private.import_origins
-    select request.id, private.likeness(request), private.particulars(request)
-    from jsonb_array_elements(p_rows) item,
-      private.insert_request(p_job.project_id, gen_random_uuid(), item -> 'fields', p_batch_id => p_job.id) request;
+  with saved as (
+    insert into public.requests as request
+      select checked.* from jsonb_array_elements(p_rows) with ordinality as listed (item, place), private.with_fields(
+        jsonb_populate_record(blank, jsonb_build_object('id', gen_random_uuid(), 'number', last_number + place)), item -> 'fields') checked
+      returning id, number, private.likeness(request), private.particulars(request)
+  ), origins as (
+    insert into private.import_origins select id, likeness, particulars from saved
+  )
+  insert into public.events (project_id, request_id, kind, actor_id, to_status, version, batch_id)
+    select p_job.project_id, id, 'created', blank.created_by, blank.status, saved_at, p_job.id from saved order by number;
   perform private.note_change(p_job.project_id, 'requests');
 end $$;
 
@@ -103,8 +115,9 @@ end $$;
 
 -- Saves all of a preview's new rows or none, and answers the job. A second call saves nothing more.
 -- A row's refusal is answered beside the job and not raised, so that the job stays on record as failed.
+-- On a busy database it may run for nearly as long as the app waits.
 create function public.confirm_import(p_project_id uuid, p_job_id uuid)
-returns jsonb language plpgsql security definer set search_path = '' set jit = off as $$
+returns jsonb language plpgsql security definer set search_path = '' set jit = off set statement_timeout = '14s' as $$
 declare
   job public.import_jobs;
   new_rows jsonb;

@@ -5,6 +5,7 @@ import { ROW_READERS } from './rowReaders.js';
 import { findHeader, firstFullRow, tableAt } from './table.js';
 import { isBlank } from './words.js';
 
+const ROWS_PER_TURN = 100;
 const OVERFLOW = 'This row has more cells than there are headings. Put quotes around text that holds the separator.';
 
 function chooseSheet(kind, sheets, ask) {
@@ -52,8 +53,8 @@ function readRow(kind, readRecord, { number: row, overflows }, record) {
 }
 
 /**
- * Reads an opened file. `answers` holds the admin's answer to each question by its id, and under `columns` the
- * matches that they changed. While a question has no `answer`, there are no rows.
+ * Settles how an opened file is to be read. `answers` holds the admin's answer to each question by its id, and under
+ * `columns` the matches that they changed. While a question has no `answer`, readRows finds no rows.
  *
  * @param {import('./openFile.js').Sheet[]} sheets
  * @returns {{
@@ -61,8 +62,8 @@ function readRow(kind, readRecord, { number: row, overflows }, record) {
  *   columns?: { heading: string, sample?: string }[],
  *   matched?: Record<string, ?number>,
  *   passedOver?: number[],
- *   rows: { row: number, fields: object, marks: string[] }[],
- *   errors: { row: number, reason: string, name?: string }[],
+ *   rowCount: number,
+ *   rowAt?: (index: number) => object,
  * }}
  */
 export function readImport(kind, sheets, zone, answers = {}) {
@@ -74,7 +75,7 @@ export function readImport(kind, sheets, zone, answers = {}) {
   }
 
   const table = chooseTable(kind, sheets, ask);
-  if (!table) return { questions, rows: [], errors: [] };
+  if (!table) return { questions, rowCount: 0 };
   const { headings, rows, passedOver } = table;
   const matched = { ...usualMatches(kind, table), ...answers.columns };
   const places = Object.entries(matched);
@@ -92,14 +93,30 @@ export function readImport(kind, sheets, zone, answers = {}) {
 
   const readRecord = ROW_READERS[kind](file);
   const settled = questions.every(({ answer }) => answer !== undefined);
-  const read = settled ? rows.map((row, index) => readRow(kind, readRecord, row, file.records[index])) : [];
   const sampleOf = (index) => rows.find(({ cells }) => cells[index])?.cells[index].text;
   return {
     questions,
     columns: headings.map((heading, index) => ({ heading, sample: sampleOf(index) })),
     matched,
     passedOver,
-    rows: read.filter(({ fields }) => fields),
-    errors: read.filter(({ reason }) => reason),
+    rowCount: settled ? rows.length : 0,
+    rowAt: (index) => readRow(kind, readRecord, rows[index], file.records[index]),
   };
+}
+
+/**
+ * Reads every row of what readImport gave. It waits for `pause` now and then, so that a screen keeps answering.
+ *
+ * @returns {Promise<{
+ *   rows: { row: number, fields: object, marks: string[] }[],
+ *   errors: { row: number, reason: string, name?: string }[],
+ * }>}
+ */
+export async function readRows({ rowCount, rowAt }, pause) {
+  const read = [];
+  for (let index = 0; index < rowCount; index += 1) {
+    if (index % ROWS_PER_TURN === 0) await pause?.();
+    read.push(rowAt(index));
+  }
+  return { rows: read.filter(({ fields }) => fields), errors: read.filter(({ reason }) => reason) };
 }

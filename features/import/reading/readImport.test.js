@@ -2,7 +2,7 @@ import JSZip from 'jszip';
 import { CFB } from 'xlsx';
 import { deliveryLog, workbookOf } from '@/dev/testing/sheets';
 import { openFile } from './openFile';
-import { readImport } from './readImport';
+import { readImport, readRows } from './readImport';
 
 const HEAD = 'Type,Title,Date,Start,End';
 const STUDS = { title: 'Studs', starts_at: '2031-06-02T11:00:00.000Z', ends_at: '2031-06-02T12:30:00.000Z' };
@@ -10,7 +10,8 @@ const STUDS = { title: 'Studs', starts_at: '2031-06-02T11:00:00.000Z', ends_at: 
 async function read(content, answers, kind = 'requests') {
   const reading = readImport(kind, await openFile(new Uint8Array(Buffer.from(content))), 'America/New_York', answers);
   const asked = reading.questions.filter(({ answer }) => answer === undefined).map(({ id, field }) => field ?? id);
-  return { ...reading, asked, rows: reading.rows.map(({ fields, ...line }) => ({ ...line, ...fields })) };
+  const { rows, errors } = await readRows(reading);
+  return { ...reading, asked, errors, rows: rows.map(({ fields, ...line }) => ({ ...line, ...fields })) };
 }
 const refusalOf = (content) => read(content).catch((error) => error.key ?? error);
 const asCsv = (rows) => rows.map((row) => row.join()).join('\n');
