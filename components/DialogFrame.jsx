@@ -1,12 +1,12 @@
 import { useEffect, useState } from 'react';
 import { Animated, KeyboardAvoidingView, Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MOTION_MS } from '@/constants/theme';
 import { IconButton } from './Button';
 import { Text } from './Text';
 import { ThemeScope } from './theme';
 import { useLayout } from './useLayout';
+import { useReducedMotion } from './useReducedMotion';
 
 // The modal itself does not animate: iOS refuses to show one while another is still sliding away.
 function FadeIn({ children }) {

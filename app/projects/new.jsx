@@ -1,1 +1,1 @@
-export { NewProjectScreen as default } from '@/features/projects/NewProjectScreen';
+export { NewProjectScreen as default } from '@/features/shell/onlineRoutes';

@@ -14,7 +14,7 @@ import { useUserScope } from '@/store/UserScope';
 import { formatMoment } from '@/utils/format';
 import { photoDeletion } from './photoWrites';
 import { Picture } from './Picture';
-import { Zoomable } from './Zoomable';
+import { ZoomArea } from './ZoomArea';
 
 function DeleteButton({ request, photo }) {
   const project = useProject();
@@ -66,12 +66,12 @@ export function PhotoViewer({ request, photos, firstId, onClose }) {
             <Text role="heading" aria-level={2} aria-live="polite" weight="semibold" className="flex-1 pl-2">
               Photo {index + 1} of {photos.length}
             </Text>
-            <IconButton label="Zoom" icon="search-outline" onPress={() => zoomable.current.toggleZoom()} />
+            <IconButton label="Zoom" icon="search-outline" onPress={() => zoomable.current?.toggleZoom()} />
             <DeleteButton request={request} photo={photo} />
           </View>
-          <Zoomable key={photo.id} ref={zoomable} picture={photo} onSwipe={step}>
+          <ZoomArea key={photo.id} ref={zoomable} picture={photo} onSwipe={step}>
             <Picture whole photo={photo} />
-          </Zoomable>
+          </ZoomArea>
           <View className="w-full max-w-3xl flex-row items-center gap-3 self-center p-3">
             <IconButton label="Previous photo" icon="chevron-back" disabled={index === 0} onPress={() => step(-1)} />
             <View className="flex-1">

@@ -1,1 +1,1 @@
-export { ProjectDetailsScreen as default } from '@/features/setup/ProjectDetailsScreen';
+export { ProjectDetailsScreen as default } from '@/features/shell/onlineRoutes';
