@@ -12,7 +12,7 @@ const phone = (platform) => ({
   testPathIgnorePatterns: ['/node_modules/', '<rootDir>/__tests__/server/'],
   modulePathIgnorePatterns,
   moduleNameMapper: { '\\.css$': '<rootDir>/dev/testing/noStyles.js', ...moduleNameMapper },
-  setupFilesAfterEnv: [...everyTest, ...nativeMocks],
+  setupFilesAfterEnv: [...everyTest, '<rootDir>/dev/testing/quietBetweenTests.js', ...nativeMocks],
   transformIgnorePatterns: [
     'node_modules/(?!(jest-)?(react-native|@react-native|expo|@expo|@react-navigation|nativewind))',
     'node_modules/react-native-(reanimated|worklets)/plugin/',
