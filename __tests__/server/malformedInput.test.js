@@ -63,10 +63,14 @@ function spoiled(value, depth = 0) {
   return Object.assign(Array.isArray(value) ? [] : {}, value, { [key]: spoiled(value[key], depth + 1) });
 }
 
-/** The data API itself fails, before any function runs, on a date that is not text and on an array nested too deep. */
+/**
+ * The local data API answers 500 by itself, before any function runs, when it cannot bind a value: a number or an
+ * object for a date or an array, or an array nested too deep.
+ */
 function reachesFunction(value, type) {
-  if (/^(date|timestamp)/.test(type)) return value === null || typeof value === 'string';
-  return !(type.endsWith('[]') && JSON.stringify(value).includes('[[[['));
+  if (value === null || typeof value === 'string') return true;
+  if (type.endsWith('[]')) return Array.isArray(value) && !JSON.stringify(value).includes('[[[[');
+  return !/^(date|timestamp)/.test(type);
 }
 
 async function faultOf(path, body) {
