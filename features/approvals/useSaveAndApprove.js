@@ -22,27 +22,27 @@ export const savingDecision = (request, fields, operationId = randomUUID()) => (
  * request; the call resolves to the saved request or throws a failure; the form renders `dialog`, which asks about conflicts.
  * Its `earlierTries()` is for a form that goes on to save another way: see `createRequest`.
  */
-export function useSaveAndApprove() {
+export function useSaveAndApprove({ getUnanswered, setUnanswered }) {
   const project = useProject();
   const outbox = useOutbox();
   const deciding = useDecision();
   const [question, setQuestion] = useState(null);
-  // A try whose answer never came may have landed, so the next one goes under the same ids.
-  const unanswered = useRef(null);
-  // What such a try turned out to have saved. From then on the form edits that.
+  // What an unanswered try turned out to have saved. From then on the form edits that.
   const landed = useRef(null);
 
   async function send(original, fields, confirmed) {
-    const isRepeat = Boolean(unanswered.current);
-    const ids = unanswered.current ?? { request: randomUUID(), operation: randomUUID(), tried: [] };
-    unanswered.current = null;
+    // A try whose answer never came may have landed, so the next one goes under the same ids.
+    const isRepeat = Boolean(getUnanswered());
+    const ids = getUnanswered() ?? { request: randomUUID(), operation: randomUUID(), tried: [] };
+    await setUnanswered({ ...ids, tried: [...ids.tried, fields] });
     const decision = original
       ? savingDecision(original, changedFields(original, fields), ids.operation)
       : savingDecision({ id: ids.request, project_id: project.id }, fields, ids.operation);
     const saved = await deciding.mutateAsync({ ...decision, confirmed }).catch((error) => {
-      if (error instanceof Unreachable) unanswered.current = { ...ids, tried: [...ids.tried, fields] };
+      if (!(error instanceof Unreachable)) setUnanswered(null);
       throw error;
     });
+    setUnanswered(null);
     const typedSince = isRepeat && Object.keys(changedFields(saved, fields)).length > 0;
     if (typedSince) landed.current = saved;
     return { saved, isBehind: typedSince };
@@ -75,6 +75,6 @@ export function useSaveAndApprove() {
       onDecide: question.resolve,
       onClose: () => question.resolve(null),
     });
-  const earlierTries = () => ({ landed: landed.current, unanswered: unanswered.current });
+  const earlierTries = () => ({ landed: landed.current, unanswered: getUnanswered() });
   return { saveAndApprove, earlierTries, dialog };
 }

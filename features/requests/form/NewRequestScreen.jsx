@@ -1,4 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
+import { Refusal } from '#rules/failures';
 import { toSite } from '#rules/time';
 import { EmptyState } from '@/components/EmptyState';
 import { Loaded } from '@/components/Loaded';
@@ -18,6 +19,12 @@ function NewRequest({ link, copied }) {
   const { createRequest } = useRequestWrites();
   const createSeries = useCreateSeries();
 
+  function save(fields, spans, tries) {
+    if (!spans) return createRequest(fields, tries);
+    if (tries.landed || tries.unanswered) throw new Refusal(409, 'maybe_saved');
+    return createSeries(fields, spans);
+  }
+
   function showOnCalendar(request) {
     const start = toSite(request.starts_at, project.time_zone);
     router.dismissTo(`${projectPath(project.id)}?date=${start.date}&at=${start.time}`);
@@ -29,7 +36,7 @@ function NewRequest({ link, copied }) {
       action="Send for approval"
       backTo={projectPath(project.id)}
       opening={copied ? openingFrom(copied, here) : openingAt(link, here)}
-      onSave={(fields, spans, tries) => (spans ? createSeries(fields, spans) : createRequest(fields, tries))}
+      onSave={save}
       onSaved={showOnCalendar}
     />
   );

@@ -32,7 +32,7 @@ export function RequestForm({ title, action, backTo, opening, original, onSave, 
   const draft = useDraft(form, { defaults, original, origin, units: typedIn.units });
   const markSaved = useLeaveGuard(isDirty, draft.finish);
   const [, addRecent] = useRecents();
-  const { saveAndApprove, earlierTries, dialog } = useSaveAndApprove();
+  const { saveAndApprove, earlierTries, dialog } = useSaveAndApprove(draft);
   const way = useRef(null);
   const lock = isReadOnly(project) && { key: project.archived ? 'archived' : 'plan_expired' };
 

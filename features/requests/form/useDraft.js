@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useProject } from '@/store/project';
 import { useUserScope } from '@/store/UserScope';
 import { draftOf, withDraft } from './draft';
@@ -17,20 +17,35 @@ export function useDraft(form, { defaults, original, units, origin }) {
   });
   const finished = useRef(false);
 
-  useEffect(() => {
-    const watching = form.watch((values) => {
-      if (!finished.current) remembered.set(key, draftOf(values, defaults, { isEdit, units, origin }) ?? offered);
-    });
-    return () => watching.unsubscribe();
-  }, [form, remembered, key, defaults, isEdit, units, origin, offered]);
+  // A save that may have landed. It stays with the draft, so that sending that after a restart books nothing twice.
+  const unanswered = useRef(null);
+
+  const keep = useCallback(
+    (values) => {
+      const draft = draftOf(values, defaults, { isEdit, units, origin });
+      return finished.current || remembered.set(key, draft ? { ...draft, unanswered: unanswered.current } : offered);
+    },
+    [remembered, key, defaults, isEdit, units, origin, offered],
+  );
 
   useEffect(() => {
+    const watching = form.watch(keep);
+    return () => watching.unsubscribe();
+  }, [form, keep]);
+
+  useEffect(() => {
+    unanswered.current = resumed?.unanswered;
     if (resumed) form.reset(withDraft(defaults, resumed, units), { keepDefaultValues: true });
   }, [form, defaults, resumed, units]);
 
   return {
     resumed,
     offered,
+    getUnanswered: () => unanswered.current,
+    setUnanswered(save) {
+      unanswered.current = save;
+      return keep(form.getValues());
+    },
     takeOffered: () => setFound({ resumed: offered }),
     startOver() {
       setFound({});
