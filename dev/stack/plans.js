@@ -3,10 +3,14 @@ import { sql } from './database.js';
 
 /** Leaves the owner's trial with so many hours to run. With none it has just ended. */
 export function setTrialHours(owner, hours) {
-  return sql(`update public.accounts set trial_ends_at = now() + $2 * interval '1 hour' where owner_id = $1`, [
-    owner.id,
-    hours,
-  ]);
+  // A scheduled run may have marked an ended trial meanwhile.
+  return sql(
+    `update public.accounts
+     set trial_ends_at = now() + $2 * interval '1 hour',
+       plan = case when plan = 'expired' and $2 > 0 then 'trial' else plan end
+     where owner_id = $1`,
+    [owner.id, hours],
+  );
 }
 
 export const endTrial = (owner) => setTrialHours(owner, 0);

@@ -1,4 +1,5 @@
 import { endTrial, setTrialHours } from '../../../dev/stack/plans.js';
+import { runSchedule } from '../../../dev/stack/scheduledRun.js';
 import { newProject } from '../../../dev/stack/sites.js';
 import { expect, test } from '../fixtures.js';
 import { button, dialog, field, press, shownText } from '../steps.js';
@@ -8,7 +9,7 @@ test('an owner hands one project over, exports and deletes another, and deletes 
   open,
 }) => {
   const heir = await site.addMember('Luis Romero', { role: 'admin' });
-  await Promise.all([newProject(site.admin, { name: 'Old Depot' }), endTrial(heir)]);
+  await Promise.all([newProject(site.admin, { name: 'Old Depot' }), endTrial(heir).then(runSchedule)]);
   const request = await site.book({}, site.admin);
   const page = await open(site.admin, site.path('more'));
   await press(page, 'Profile');
