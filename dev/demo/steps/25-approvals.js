@@ -26,7 +26,7 @@ export default async function approvals({ admin, foreman, escort, people, projec
   await edit(glazier, moved, { ...when(1, '17:00', '17:45'), gate_id: ids['Gate B'] });
 
   const mason = of('Granite Masonry');
-  const unwanted = await approve(await deliver(mason, 'Mortar silo swap', 'Gate A', when(2, '17:00', '17:45')));
+  const unwanted = await approve(await deliver(mason, 'Mortar silo swap', 'Gate A', when(2, '17:00', '17:30')));
   await askToCancel(mason, unwanted, 'The silo is still half full.');
 
   const refused = await deliver(foreman, 'VAV boxes, level 6', 'Gate B', when(2, '17:00', '18:00'));

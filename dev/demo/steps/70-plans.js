@@ -20,8 +20,9 @@ export default async function plans({ project, admin, foreman, ids, today }) {
     company: foreman.company,
     gate_id: ids[GATES[0]],
     dates: weeks.filter((date) => [2, 5].includes(weekdayOf(date))),
-    start: '17:00',
-    end: '17:30',
+    // After all else at that gate, whichever weekday today is.
+    start: '17:30',
+    end: '18:00',
   });
   for (const { id, updated_at } of series)
     await admin.rpc('decide_request', { request_id: id, seen: updated_at, action: 'approve' });
