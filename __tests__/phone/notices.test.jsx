@@ -12,6 +12,7 @@ import { runSchedule } from '@/dev/stack/scheduledRun';
 import { newSite } from '@/dev/stack/sites';
 import { openApp, pickClock, screen, tap } from '@/dev/testing/phone';
 import { devicePush } from '@/gateways/pushDevice';
+import { useConnection } from '@/utils/connection';
 
 // The presets pass for Expo Go, where the app goes without push.
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
@@ -85,6 +86,24 @@ test('an admin turns push on, hears of a booking, reads it, sets the digest and 
   await screen.findByLabelText('Work e-mail');
   expect(await holders()).toEqual([]);
   expect(unregisterForNotificationsAsync).toHaveBeenCalledTimes(1);
+});
+
+test('a sign-out with no signal is made good when the signal returns, also after a restart', async () => {
+  const site = await newSite();
+  await openApp(site.admin, '/profile');
+  await waitFor(async () => expect(await holders()).toMatchObject([{ user_id: site.admin.id }]));
+
+  const noSignal = jest.spyOn(globalThis, 'fetch').mockRejectedValue(new TypeError('Network request failed'));
+  await tap('Sign out');
+  await screen.findByLabelText('Work e-mail');
+  screen.unmount();
+  await openApp(null, '/');
+  await screen.findByLabelText('Work e-mail');
+  expect(await holders()).toMatchObject([{ user_id: site.admin.id }]);
+
+  noSignal.mockRestore();
+  act(() => useConnection.setState({ online: true }));
+  await waitFor(async () => expect(await holders()).toEqual([]));
 });
 
 test('a tap that started the app opens Approvals, and is then forgotten', async () => {

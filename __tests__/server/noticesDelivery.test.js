@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+import { secrets } from '@/dev/services/pushGateway';
 import { sql } from '@/dev/stack/database';
 import { stackAddress } from '@/dev/stack/address';
 import { seedMembers } from '@/dev/stack/bulk';
@@ -153,20 +155,63 @@ test('a notice for more devices than one call may name reaches the first and the
   expect(await queueOf(site)).toEqual([]);
 });
 
-test('a token leaves a person who signs out, and one on whose device someone else signs in', async () => {
+test('a phone with no session withdraws its own token, with what was queued for it, and no other', async () => {
   const site = await newSite();
-  const [phone, shared] = [await newDevice(site.admin), await newDevice(site.admin)];
-  await site.member.rpc('release_push_token', { token: phone.token });
-  await shared.set('busy');
+  const [phone, tablet] = [await newDevice(site.admin), await newDevice(site.admin)];
+  const releaseWith = (body) => outcomeOf(newApi().invoke('release-device', body));
+  expect(await releaseWith({ release_key: randomUUID(), token: tablet.token })).toBe('done');
+  expect(await releaseWith({ release_key: null, token: tablet.token })).toBe('invalid');
+  await phone.set('busy');
   await site.book().then(runSchedule);
-  expect(await phone.received()).toHaveLength(1);
 
-  await site.admin.rpc('release_push_token', { token: phone.token });
-  await newDevice(site.member, { token: shared.token });
-  await recover(shared);
+  await phone.release();
+  await recover(phone);
   await site.book().then(runSchedule);
-  expect(await phone.received()).toHaveLength(1);
-  expect(await shared.received()).toEqual([]);
+  expect(await phone.received()).toEqual([]);
+  expect(await tablet.received()).toHaveLength(2);
+});
+
+test('a token goes to whoever signs in on its phone next, and a late release leaves it with them', async () => {
+  const site = await newSite();
+  const shared = await newDevice(site.admin);
+  await shared.set('busy');
+  const request = await site.book();
+  await runSchedule();
+
+  await newDevice(site.member, { token: shared.token });
+  await shared.release();
+  await recover(shared);
+  await site.book();
+  await site.approve(request).then(runSchedule);
+  expect(await shared.received()).toMatchObject([{ title: 'Approved: #1 Drywall, level 4' }]);
+});
+
+test('a push that cannot be put into words waits for a retry, and the rest of its round is settled', async () => {
+  const settings = secrets({ port: stackAddress().port, hostFromFunctions: '127.0.0.1' });
+  globalThis.Deno = { env: new Map(Object.entries(settings)) };
+  const site = await newSite();
+  await site.book().then(runSchedule);
+  const [notice] = await inboxOf(site.admin);
+  const token = `fake-${randomUUID()}`;
+  const claimOf = (message) => ({
+    message,
+    locale: 'en-US',
+    stale_at: notice.at,
+    tokens: [{ token, platform: 'ios' }],
+  });
+  const claims = [claimOf(notice), claimOf({ ...notice, id: 0, time_zone: 'Lost/Atlantis' })];
+  const api = { rpc: jest.fn().mockResolvedValueOnce(claims) };
+  const logged = jest.spyOn(console, 'error').mockImplementationOnce(() => {});
+
+  await sendPushes(api);
+  expect(api.rpc).toHaveBeenCalledWith('settle_pushes', {
+    outcomes: [
+      { message_id: notice.id, sent: [token], retry: [], dead: [] },
+      { message_id: 0, retry: [token] },
+    ],
+  });
+  expect(logged).toHaveBeenCalledTimes(1);
+  logged.mockRestore();
 });
 
 test('a push is written in its device’s locale, and in the site’s time', async () => {
@@ -183,18 +228,19 @@ test('a push is written in its device’s locale, and in the site’s time', asy
 
 test('bad tokens and preferences are refused, and a person keeps their ten latest devices', async () => {
   const site = await newSite();
-  const register = (fields) =>
-    outcomeOf(site.admin.rpc('register_push_token', { token: 'abc', platform: 'ios', ...fields }));
+  const sound = { token: 'abc', platform: 'ios', release_key: randomUUID() };
+  const register = (fields) => outcomeOf(site.admin.rpc('register_push_token', { ...sound, ...fields }));
   for (const fields of [
     { token: ' ' },
     { token: 'a b' },
     { token: 'x'.repeat(1025) },
     { platform: 'fax' },
     { locale: null },
+    { release_key: null },
   ]) {
     expect(await register(fields)).toBe('invalid');
   }
-  await expect(newApi().rpc('register_push_token', { token: 'abc', platform: 'ios' })).rejects.toThrow();
+  await expect(newApi().rpc('register_push_token', sound)).rejects.toThrow();
 
   for (const changes of [{ digest_time: '24:00' }, { digest_time: '4pm' }, { realtime: 'some' }, { decisions: null }]) {
     expect(await outcomeOf(setPreferences(site.admin, site.project, changes))).toBe('bad_call');

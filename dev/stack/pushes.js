@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { gatewayPort } from '../services/pushGateway.js';
 import { stackAddress } from './address.js';
+import { newApi } from './people.js';
 
 async function askGateway(body) {
   const { port, secrets } = stackAddress();
@@ -23,10 +24,11 @@ export const deviceAt = (token) => ({
   set: (state) => askGateway({ token, state }),
 });
 
-/** Registers a new phone for a person. */
+/** Registers a new phone for a person. `release()` is what the phone does once they have signed out. */
 export async function newDevice(person, { locale = 'en-US', token = `fake-${randomUUID()}` } = {}) {
-  await person.rpc('register_push_token', { token, platform: 'ios', locale });
-  return deviceAt(token);
+  const release_key = randomUUID();
+  await person.rpc('register_push_token', { token, platform: 'ios', locale, release_key });
+  return { ...deviceAt(token), release: () => newApi().invoke('release-device', { release_key }) };
 }
 
 export const setPreferences = (person, project, changes) =>

@@ -6,6 +6,7 @@ import { AccountGate } from '@/features/account/AccountGate';
 import { MissingSettingsScreen } from '@/features/account/MissingSettingsScreen';
 import { SignInScreen } from '@/features/account/SignInScreen';
 import { PushHandling } from '@/features/notices/PushHandling';
+import { releaseFormerHolders } from '@/features/notices/pushToken';
 import { SyncStrip } from '@/features/sync/SyncStrip';
 import { WallGuard } from '@/features/wall/WallGuard';
 import { useSession, watchSession } from '@/store/session';
@@ -19,6 +20,7 @@ const NOTICES = <SyncStrip />;
 function SignInGuard() {
   const user = useSession((state) => state.user);
   useEffect(watchSession, []);
+  useEffect(releaseFormerHolders, []);
 
   if (user === undefined) return null;
   if (user === null) return <SignInScreen />;

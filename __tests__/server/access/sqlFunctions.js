@@ -2,12 +2,12 @@
 // The arguments are made afresh for each allowed caller, as `mine`. Refused callers try them on what is the member's.
 // `ownStage` is for a call that changes who the callers are. `refusedAs` names one more key that counts as a refusal.
 import { randomUUID } from 'node:crypto';
-import { arrive, askToCancel } from '@/dev/stack/moves';
-import { newEmail } from '@/dev/stack/people';
-import { bookSeries, close, seriesCall } from '@/dev/stack/planning';
-import { operationOn } from '@/dev/stack/sites';
-import { addPhoto, comment } from '@/dev/stack/talk';
-import { ADMINS, MEMBERS, NOBODY, SIGNED_IN } from './stage';
+import { arrive, askToCancel } from '../../../dev/stack/moves.js';
+import { newEmail } from '../../../dev/stack/people.js';
+import { bookSeries, close, seriesCall } from '../../../dev/stack/planning.js';
+import { operationOn } from '../../../dev/stack/sites.js';
+import { addPhoto, comment } from '../../../dev/stack/talk.js';
+import { ADMINS, MEMBERS, NOBODY, SIGNED_IN } from './stage.js';
 
 export const NEW_PROJECT = { name: 'Annex', time_zone: 'UTC', work_start: '06:00', work_end: '18:00', units: 'metric' };
 export const RANGE = { first: '2020-01-01', last: '2099-01-01' };
@@ -54,8 +54,7 @@ const OWN_ACCOUNT = {
   list_notices: [SIGNED_IN, none],
   count_unread_notices: [SIGNED_IN, none],
   mark_notices_read: [SIGNED_IN, () => ({ last: 1 })],
-  register_push_token: [SIGNED_IN, () => ({ token: randomUUID(), platform: 'ios' })],
-  release_push_token: [SIGNED_IN, () => ({ token: randomUUID() })],
+  register_push_token: [SIGNED_IN, () => ({ token: randomUUID(), platform: 'ios', release_key: randomUUID() })],
   delete_my_account: [
     SIGNED_IN.filter((name) => name !== 'owner'),
     none,
@@ -200,6 +199,8 @@ const SECRET_KEY_ONLY = {
   drop_old_notices: [NOBODY, none],
   claim_discarded_files: [NOBODY, none],
   forget_discarded_files: [NOBODY, () => ({ storage_keys: [] })],
+  release_push_tokens: [NOBODY, () => ({ release_key: randomUUID() })],
+  clear_deleted_projects: [NOBODY, none],
   review_plans: [NOBODY, none],
   claim_due_subscriptions: [NOBODY, none],
   record_subscription: [

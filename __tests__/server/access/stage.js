@@ -1,8 +1,8 @@
 // One project, and every kind of caller who might knock on it.
-import { sql } from '@/dev/stack/database';
-import { newApi, newPerson } from '@/dev/stack/people';
-import { join, newProject, newSite } from '@/dev/stack/sites';
-import { addPhoto, comment } from '@/dev/stack/talk';
+import { sql } from '../../../dev/stack/database.js';
+import { newApi, newPerson } from '../../../dev/stack/people.js';
+import { join, newProject, newSite } from '../../../dev/stack/sites.js';
+import { addPhoto, comment } from '../../../dev/stack/talk.js';
 
 export const NOBODY = [];
 export const ADMINS = ['admin', 'owner'];

@@ -31,16 +31,18 @@ export function serve(handle) {
 }
 
 /** Checks the caller and the input, then hands over an API that acts with the caller's own token. */
-export function serveSignedIn(schema, handle, { largestBody = LARGEST_BODY } = {}) {
+export function serveSignedIn(schema, handle, { largestBody } = {}) {
   serve(async (call) => {
     const { client, user } = await identify(call);
-    const parsed = schema.safeParse(await readJson(call, largestBody));
-    if (!parsed.success) {
-      const [{ path, message }] = parsed.error.issues;
-      throw new Refusal(422, 'invalid', { field: path.join('.'), message });
-    }
-    return handle({ api: createApi(client), user, input: parsed.data });
+    return handle({ api: createApi(client), user, input: await readInput(call, schema, largestBody) });
   });
+}
+
+export async function readInput(call, schema, largestBody = LARGEST_BODY) {
+  const parsed = schema.safeParse(await readJson(call, largestBody));
+  if (parsed.success) return parsed.data;
+  const [{ path, message }] = parsed.error.issues;
+  throw new Refusal(422, 'invalid', { field: path.join('.'), message });
 }
 
 async function identify(call) {
