@@ -12,7 +12,14 @@ export async function makeNotices(api) {
 }
 
 function sendInParts({ message, locale, stale_at, tokens }) {
-  const payload = payloadOf(message, locale, stale_at);
+  let payload;
+  try {
+    payload = payloadOf(message, locale, stale_at);
+  } catch (error) {
+    // Thrown on, it would leave the round's other pushes sent but not settled, to be sent again.
+    console.error(`Message ${message.id} could not be put into words.`, error);
+    return { message_id: message.id, retry: tokens.map(({ token }) => token) };
+  }
   return Array.from({ length: Math.ceil(tokens.length / MOST_TOKENS) }, async (_, part) => ({
     message_id: message.id,
     ...(await send(tokens.slice(part * MOST_TOKENS, (part + 1) * MOST_TOKENS), payload)),
