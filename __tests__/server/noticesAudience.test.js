@@ -114,6 +114,61 @@ test('an operator hears that a move is not yet approved, and then that it was re
   ]);
 });
 
+describe('someone who is taken off a request, which then changes again before the run', () => {
+  async function heardAfter(site, person, changes) {
+    await runSchedule().then(person.news);
+    await whileNoRunComes(changes);
+    await runSchedule();
+    return (await person.news()).pushes.map(({ title, body }) => `${title}\n${body}`);
+  }
+
+  test.each(['member', 'admin'])('is pushed the move off their crane, as it now stands, as a %s', async (role) => {
+    const site = await newSite();
+    const operator = await listenAs(site, await site.addMember('Priya Nair', { role }));
+    const creator = await listenAs(site, site.member);
+    await makeOperator(site, operator, site.crane);
+    const pick = await site.approve(await site.book({ date: '2031-06-10', equipment_ids: [site.crane] }));
+    await runSchedule().then(creator.news);
+    const heard = await heardAfter(site, operator, async () => {
+      const moved = await edit(site.admin, pick, { equipment_ids: [site.hoist] });
+      await site.approve(await edit(site.admin, moved, { gate_id: site.gateB }));
+    });
+    const when = 'Tue, Jun 10, 9:00 AM – 10:00 AM';
+    expect(heard).toEqual([
+      `Moved: #1 Drywall, level 4\n${when} · Gate B, Hoist\nDana Ortiz moved it from ${when} · Crane 1`,
+    ]);
+    expect((await creator.news()).titles).toEqual(['Moved: #1 Drywall, level 4', 'Approved: #1 Drywall, level 4']);
+  });
+
+  test('is pushed only the way back, when it returns to their crane', async () => {
+    const site = await newSite();
+    const operator = await listenAs(site, await site.addMember('Priya Nair'));
+    await makeOperator(site, operator, site.crane);
+    const pick = await site.approve(await site.book({ equipment_ids: [site.crane] }));
+    const heard = await heardAfter(site, operator, async () => {
+      await edit(site.member, await edit(site.member, pick, { equipment_ids: [site.hoist] }), {
+        equipment_ids: [site.crane],
+      });
+    });
+    expect(heard).toEqual([expect.stringMatching(/Crane 1\nSam Keller moved it from .* Hoist/)]);
+  });
+
+  test('is pushed that it is no longer theirs, as its assignee or its escort', async () => {
+    const site = await newSite();
+    const person = await listenAs(site, await site.addMember('Luis Romero'));
+    const assign = (request, { id }) => decide(site.admin, request, 'assign', { assignee_id: id });
+    const [assigned, escorted] = [await assign(await site.book(), person), await site.book({ escort_id: person.id })];
+    const heard = await heardAfter(site, person, async () => {
+      await assign(await assign(assigned, site.admin), site.member);
+      await decide(site.admin, await edit(site.member, escorted, { escort_id: null }), 'void');
+    });
+    expect(heard).toEqual([
+      expect.stringMatching(/^Assignee changed: #1 [^]*Dana Ortiz assigned it to Sam Keller$/),
+      expect.stringMatching(/^Changed: #2 [^]*Sam Keller changed the escort$/),
+    ]);
+  });
+});
+
 test('events that waited for the run are each told as they were, and ask no approval for what is decided', async () => {
   const site = await newSite();
   const second = await site.addMember('Marcus Webb', { role: 'admin' });
