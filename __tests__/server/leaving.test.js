@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { PHOTO_BUCKET } from '#rules/photo';
+import { seedRequests } from '@/dev/stack/bulk';
 import { sql } from '@/dev/stack/database';
 import { newApi, newPerson, signIn } from '@/dev/stack/people';
 import { endTrial, setTrialHours } from '@/dev/stack/plans';
@@ -8,6 +9,7 @@ import { join, newProject, newSite } from '@/dev/stack/sites';
 import { addPhoto, comment } from '@/dev/stack/talk';
 import { waitFor } from '@/dev/stack/waitFor';
 import { testReceipt } from '@/dev/stand-ins/gateways/testStore';
+import { beforeCommit } from '@/dev/testing/listening';
 import { outcomeOf, tally } from '@/dev/testing/refusals';
 
 const handOver = (owner, project, receiver) =>
@@ -71,11 +73,47 @@ test('only its owner deletes a project, and every row and file of it goes', asyn
   expect(await outcomeOf(site.admin.rpc('delete_my_account'))).toBe('owns_projects');
   await endTrial(site.admin);
   expect(await remove(site.admin)).toBe('done');
+  await runSchedule();
   expect(await tablesHolding(site.project, '')).toEqual([]);
+  expect(await sql('select from public.projects where id = $1', [site.project.id])).toEqual([]);
   const isGone = async () =>
     (await sql('select from storage.objects where name = $1', [photo.storage_key])).length === 0;
   await waitFor(() => tickSchedule().then(isGone), 'the photo to be cleared from storage');
   expect(await outcomeOf(site.admin.rpc('delete_my_account'))).toBe('done');
+});
+
+test('a deleted project is shut to everyone at once, and off its account, before any run has cleared it', async () => {
+  const [site, invited, asker] = await Promise.all([newSite(), newPerson(), newPerson()]);
+  const { admin: owner, member } = site;
+  const here = { project_id: site.project.id };
+  const photo = await addPhoto(member, await site.book());
+  await seedRequests(site, 450);
+  await owner.rpc('invite_people', { ...here, emails: [invited.email], role: 'admin' });
+  const [invitation] = await invited.rpc('list_my_invitations');
+  const code = await owner.rpc('renew_join_code', here);
+  await asker.rpc('ask_to_join', { code, company: 'Adler Tile' });
+  await runSchedule();
+
+  await beforeCommit(`select pg_advisory_xact_lock(hashtext('clear_deleted_projects'))`, [], async () => {
+    await owner.rpc('delete_project', here);
+    expect(await tablesHolding(site.project, '')).toContain('public.requests');
+    for (const person of [owner, member]) {
+      expect([await person.rpc('list_projects'), await person.rpc('list_notices')]).toEqual([[], []]);
+      expect(await person.run((db) => db.from('requests').select())).toEqual([]);
+      expect((await person.client.storage.from(PHOTO_BUCKET).download(photo.storage_key)).data).toBeNull();
+      expect(await outcomeOf(person.rpc('export_counts', here))).toBe('not_member');
+    }
+    const accept = invited.rpc('answer_invitation', { invitation_id: invitation.id, accept: true });
+    expect(await outcomeOf(accept)).toBe('invitation_gone');
+    expect([await asker.rpc('look_up_join_code', { code }), await asker.rpc('list_my_join_requests')]).toEqual([
+      null,
+      [],
+    ]);
+    expect(await owner.rpc('my_plan')).toMatchObject({ projects: 0 });
+    expect(await outcomeOf(owner.rpc('delete_my_account'))).toBe('done');
+  });
+  await runSchedule();
+  expect(await tablesHolding(site.project, '')).toEqual([]);
 });
 
 describe('a deleted account', () => {

@@ -1,16 +1,18 @@
 import { Refusal } from '../_shared/rules/failures.js';
 import { serve } from '../_shared/serve.js';
 import { serviceApi } from '../_shared/serviceApi.js';
+import { clearDeletedProjects } from './deletedProjects.js';
 import { dropOldNotices, makeNotices, sendPushes } from './notices.js';
 import { reviewPlans } from './plans.js';
 import { sweepStoredFiles } from './storedFiles.js';
 
-// In this order, because plans add events, and events become pushes.
+// In this order, because plans add events, events become pushes, and a cleared project leaves files.
 const JOBS = {
   plans: reviewPlans,
   notices: makeNotices,
   pushes: sendPushes,
   oldNotices: dropOldNotices,
+  deletedProjects: clearDeletedProjects,
   files: sweepStoredFiles,
 };
 
