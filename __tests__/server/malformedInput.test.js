@@ -5,6 +5,7 @@ import { stackAddress } from '@/dev/stack/address';
 import { sql } from '@/dev/stack/database';
 import { newSite } from '@/dev/stack/sites';
 import { comment } from '@/dev/stack/talk';
+import { tally } from '@/dev/testing/refusals';
 
 const TRIES = 30;
 const nested = (depth) => JSON.parse('['.repeat(depth) + ']'.repeat(depth));
@@ -64,14 +65,17 @@ function spoiled(value, depth = 0) {
 }
 
 /**
- * The local data API answers 500 by itself, before any function runs, when it cannot bind a value: a number or an
- * object for a date or an array, or an array nested too deep.
+ * The local data API answers 500 by itself, before any function runs, when it cannot bind a value. For a number or an
+ * object as a date or an array, PostgREST answers 400. For an array nested too deep it answers 500 too.
  */
 function reachesFunction(value, type) {
   if (value === null || typeof value === 'string') return true;
   if (type.endsWith('[]')) return Array.isArray(value) && !JSON.stringify(value).includes('[[[[');
   return !/^(date|timestamp)/.test(type);
 }
+
+// The Postgres errors that PostgREST answers with a 5xx, whatever the local data API does.
+const SERVER_ERRORS = /"code":\s*"(08|09|25(?!006)|2D|38|39|3B|40|5[34578]|F0|HV|P0(?!001)|XX|42P17)/;
 
 async function faultOf(path, body) {
   const { url, key } = stackAddress();
@@ -82,7 +86,7 @@ async function faultOf(path, body) {
   };
   const answer = await fetch(url + path, { method: 'POST', headers, body });
   const text = await answer.text();
-  const isFault = answer.status >= 500 || /\bat .+:\d+:\d+|PL\/pgSQL function/.test(text);
+  const isFault = answer.status >= 500 || SERVER_ERRORS.test(text) || /\bat .+:\d+:\d+|PL\/pgSQL function/.test(text);
   return isFault ? [`${path} ${body.slice(0, 300)} answered ${answer.status} ${text.slice(0, 200)}`] : [];
 }
 
@@ -100,6 +104,17 @@ test('no Edge Function answers malformed input with a 5xx or a trace', async () 
     for (const body of bodies) faults.push(...(await faultOf(`/functions/v1/${name}`, body)));
   }
   expect(faults).toEqual([]);
+});
+
+test.each([[nested(8)], ['{{{{{{{{}}}}}}}}']])('a list of ids that is nested too deep is refused: %j', async (ids) => {
+  const here = { project_id: site.project.id };
+  const rows = [{ row: 2, fields: { equipment_ids: ids } }];
+  const calls = [
+    site.book({ equipment_ids: ids }),
+    site.admin.rpc('update_member', { ...here, user_id: site.member.id, fields: { operator_of: ids } }),
+    site.admin.rpc('preview_import', { ...here, kind: 'requests', file_name: 'week.csv', rows, error_rows: 0 }),
+  ];
+  expect(await tally(calls)).toEqual({ invalid: 3 });
 });
 
 test('no SQL function answers malformed input with a 5xx or a trace', async () => {
