@@ -2,7 +2,7 @@ import { fingerprint } from '../shell.js';
 import { closeDatabase, sql } from './database.js';
 import { localStack } from './localStack.js';
 
-export const TEST_PORT = Number(process.env.GATEBOARD_TEST_PORT ?? 24421);
+const TEST_PORT = Number(process.env.GATEBOARD_TEST_PORT ?? 24421);
 
 const MARK = 'Gateboard test data, from migrations ';
 

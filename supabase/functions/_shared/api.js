@@ -1,7 +1,7 @@
 import { Refusal, Unreachable } from './rules/failures.js';
 
 /** The data API stops at this many rows without saying so. */
-export const API_PAGE = 1000;
+const API_PAGE = 1000;
 
 // 401 is a token that has run out, which the next refresh mends.
 const WORTH_RETRYING = new Set([401, 408, 429]);
