@@ -5,7 +5,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { useProjects } from '@/features/projects/queries';
 import { OpenProject } from '@/features/shell/ProjectLayout';
 import { useLeaveLockedWall } from './LockedWall';
-import { useWallLock } from './useWallLock';
+import { useLockFromOtherTabs, useWallLock } from './useWallLock';
 
 function Locked({ projectId }) {
   const projects = useProjects().data;
@@ -34,5 +34,6 @@ function Locked({ projectId }) {
 /** A locked wall board is drawn in the navigator's place, so no address, link or back button has a screen to reach. */
 export function WallGuard({ children }) {
   const [projectId] = useWallLock();
+  useLockFromOtherTabs();
   return projectId ? <Locked projectId={projectId} /> : children;
 }

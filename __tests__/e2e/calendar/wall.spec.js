@@ -6,7 +6,7 @@ import { button, dialog, field, press, shownText, signInByCode } from '../steps.
 
 const onWall = (page, title) => page.getByRole('img', { name: new RegExp(`^${title},`) });
 
-test('a locked wall board holds against a reload, back and any address, and leaving signs out @desktop-only', async ({
+test('a locked wall board holds against a reload, back, any address and another tab, and leaving signs out @desktop-only', async ({
   site,
   open,
 }) => {
@@ -14,9 +14,14 @@ test('a locked wall board holds against a reload, back and any address, and leav
   await press(page, 'Wall board');
   await expect(page.getByRole('link')).toHaveCount(0);
   await press(page, 'Leave the wall board');
+  const otherTab = await page.context().newPage();
+  await otherTab.goto(site.path('site-setup'));
+  await expect(otherTab.getByRole('link', { name: 'Calendar' })).toBeVisible();
   await press(page, 'Wall board');
   await press(page, 'Lock the wall board');
   await press(dialog(page), 'Lock');
+  await expect(button(otherTab, 'Locked. Sign out to leave')).toBeVisible();
+  await otherTab.close();
 
   const waysOut = [
     () => page.keyboard.press('Control+k'),
