@@ -3,8 +3,9 @@ import { OTHER_WORK, POURS } from './work.js';
 
 const WEEKS = 6;
 
-function planDay(date, level, random) {
-  const weekend = [0, 6].includes(weekdayOf(date));
+function planDay(date, level, today, random) {
+  // Whoever tries the app on a Sunday should still meet a working day.
+  const weekend = date !== today && [0, 6].includes(weekdayOf(date));
   const wanted = [...(weekend ? [] : [random.pick(POURS)]), ...random.shuffle(OTHER_WORK).slice(0, weekend ? 4 : 10)];
   const freeFrom = {};
   return wanted.flatMap((work) => {
@@ -20,6 +21,6 @@ function planDay(date, level, random) {
 /** Six weeks of work around a date, with nothing in conflict. */
 export function planWeeks(today, random) {
   return datesFrom(addDays(today, (-WEEKS * 7) / 2), WEEKS * 7).flatMap((date, day) =>
-    planDay(date, 6 + Math.floor(day / 7), random),
+    planDay(date, 6 + Math.floor(day / 7), today, random),
   );
 }
