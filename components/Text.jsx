@@ -12,8 +12,12 @@ const SIZES = StyleSheet.create(
   ),
 );
 
+// A created style is prepared once, where a literal would be again for every text on the screen.
+const inks = {};
+const inkOf = (color) => (inks[color] ??= StyleSheet.create({ ink: { color } }).ink);
+
 /** `size` is a step of the type scale. `tone` is the name of a palette colour, or a colour itself. */
 export function Text({ size = 'body', weight = 'regular', tone = 'text', style, ...props }) {
   const { colors } = useTheme();
-  return <PlainText style={[SIZES[size], useWeights()[weight], { color: colors[tone] ?? tone }, style]} {...props} />;
+  return <PlainText style={[SIZES[size], useWeights()[weight], inkOf(colors[tone] ?? tone), style]} {...props} />;
 }

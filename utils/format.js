@@ -21,7 +21,8 @@ const timeFormatter = (options) => formatter(options, (time) => `2000-01-01T${ti
 
 /** 'HH:mm' as "9:30 AM" or "09:30". */
 export const formatTime = timeFormatter({ hour: 'numeric', minute: '2-digit' });
-export const usesTwelveHours = () => !formatTime('13:00').includes((13).toLocaleString());
+const THIRTEEN = (13).toLocaleString();
+export const usesTwelveHours = () => !formatTime('13:00').includes(THIRTEEN);
 
 const bareHour = timeFormatter({ hour: 'numeric' });
 export const formatHour = (time) => (usesTwelveHours() ? bareHour(time) : formatTime(time));

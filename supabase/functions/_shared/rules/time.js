@@ -7,11 +7,14 @@ export const DAY = 24 * HOUR;
 export const DAY_MINUTES = 24 * 60;
 
 const clocks = new Map();
+/** Intl is slow, and a calendar asks for the same quarter hours again and again. */
+const READINGS_KEPT = 5000;
 
 function clockOf(zone) {
   if (!clocks.has(zone)) {
     const numeric = { year: 'numeric', month: 'numeric', day: 'numeric', hour: 'numeric', minute: 'numeric' };
-    clocks.set(zone, new Intl.DateTimeFormat('en-US', { ...numeric, hour12: false, timeZone: zone }));
+    const intl = new Intl.DateTimeFormat('en-US', { ...numeric, hour12: false, timeZone: zone });
+    clocks.set(zone, { intl, readings: new Map() });
   }
   return clocks.get(zone);
 }
@@ -21,9 +24,14 @@ export const isoOf = (instant) => new Date(msOf(instant)).toISOString();
 
 /** What the site's clocks show, as milliseconds that read the same in UTC. */
 function wallMs(ms, zone) {
-  // format, because formatToParts has open faults on Hermes for iOS. Some engines call midnight 24.
-  const [month, day, year, hour, minute] = clockOf(zone).format(ms).match(/\d+/g).map(Number);
-  return Date.UTC(year, month - 1, day, hour % 24, minute);
+  const { intl, readings } = clockOf(zone);
+  if (!readings.has(ms)) {
+    if (readings.size === READINGS_KEPT) readings.clear();
+    // format, because formatToParts has open faults on Hermes for iOS. Some engines call midnight 24.
+    const [month, day, year, hour, minute] = intl.format(ms).match(/\d+/g).map(Number);
+    readings.set(ms, Date.UTC(year, month - 1, day, hour % 24, minute));
+  }
+  return readings.get(ms);
 }
 
 export function isZone(zone) {
