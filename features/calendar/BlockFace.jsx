@@ -6,12 +6,14 @@ import { useTheme } from '@/components/theme';
 import { TypeIcon } from '@/components/TypeIcon';
 import { STATUS_ICONS } from '@/constants/labels';
 import { formatShortTime } from '@/utils/format';
+import { titleLines } from './titleLines';
 
 const LINE = 16;
 const ICON = 14;
 const SIDES = 10;
 const TIME_WIDTH = 36;
 const UNREAD_WIDTH = 26;
+const BOX = { overflow: 'hidden', borderRadius: 8, borderWidth: 2, paddingHorizontal: 3, paddingVertical: 2 };
 
 /** Approved is solid, pending is dashed, completed is a tint, and what holds no slot is grey. */
 export function lookOf(request, colors) {
@@ -23,10 +25,12 @@ export function lookOf(request, colors) {
   return { ink: solid, backgroundColor: colors.card, borderColor: solid, borderStyle: 'dashed' };
 }
 
-/** The style of the box that a BlockFace goes in. */
+const boxes = {};
+
+/** The style of the box that a BlockFace goes in. There are few, so each is made once. */
 export function boxOf(request, colors) {
   const { ink, ...look } = lookOf(request, colors);
-  return [styles.box, look];
+  return (boxes[Object.values(look)] ??= StyleSheet.create({ box: { ...BOX, ...look } }).box);
 }
 
 /** An icon on a disc of its own, which stands out on a block of any colour. */
@@ -79,7 +83,7 @@ export function BlockFace({ request, time, width, height, inConflict, marks = []
       <Text
         {...lettering}
         weight="bold"
-        numberOfLines={lines > 3 ? 3 : Math.min(lines, 2)}
+        numberOfLines={titleLines(request.title, width - SIDES, lines > 3 ? 3 : Math.min(lines, 2))}
         style={!holdsSlot(request) && styles.struck}
       >
         {request.title}
@@ -96,7 +100,6 @@ export function BlockFace({ request, time, width, height, inConflict, marks = []
 
 // Plain styles rather than classes, which cost more for each of some hundred blocks.
 const styles = StyleSheet.create({
-  box: { overflow: 'hidden', borderRadius: 8, borderWidth: 2, paddingHorizontal: 3, paddingVertical: 2 },
   row: { flexDirection: 'row', alignItems: 'center', height: LINE, gap: 1 },
   time: { flex: 1, paddingLeft: 2 },
   struck: { textDecorationLine: 'line-through' },
