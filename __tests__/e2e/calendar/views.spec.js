@@ -103,6 +103,13 @@ test('keys steer the calendar, and a booking opens beside the grid @desktop-only
   await expect(block(page, 'Drywall')).toHaveAccessibleName(/Jun 11, 2031/);
 });
 
+test('a day opens where its bookings are, even when they are all in a lane out of sight', async ({ site, open }) => {
+  const pump = await site.add('equipment', { name: 'Pump', kind: 'pump' });
+  await site.book({ title: 'Deck', start: '14:00', end: '15:00', equipment_ids: [pump] });
+  const page = await open(site.member, site.path(`calendar?date=${site.date}`));
+  await expect(block(page, 'Deck')).toBeInViewport({ ratio: 0.9 });
+});
+
 test('a week of 1,400 requests is all there', async ({ site, open }) => {
   await seedRequests(site, 1400, { perDay: 200, lastDate: '2031-06-14', pending: 1400 });
   const page = await open(site.member, site.path('calendar?view=week&date=2031-06-10'));

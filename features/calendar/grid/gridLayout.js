@@ -10,6 +10,8 @@ const FOLD_WIDTH = 50;
 const FOLD_MINUTES = 60;
 const SLOT_MINUTES = 30;
 const GAP = 2;
+/** So much of a block must be in view for it to count as shown. */
+const GLIMPSE = 40;
 
 export const yOf = (minutes) => (minutes / 60) * HOUR_HEIGHT;
 export const minutesAt = (y) => (y / HOUR_HEIGHT) * 60;
@@ -99,6 +101,22 @@ function isUnder(column, { x, y }) {
 
 export const blockAt = (column, point) => column.blocks.find(isUnder(column, point));
 export const foldAt = (column, point) => column.folds.find(isUnder(column, point));
+
+/** The booking nearest to a `view` of the grid, with its column, when that view shows none. */
+export function nearestToView(columns, view) {
+  const gap = (start, length, from, room) =>
+    Math.max(0, from + GLIMPSE - (start + length), start + GLIMPSE - (from + room));
+  let nearest;
+  for (const column of columns) {
+    for (const block of column.blocks.filter(({ span }) => span.request)) {
+      const { left, top, width, height } = block.frame;
+      const distance = gap(column.left + left, width, view.x, view.width) + gap(top, height, view.y, view.height);
+      if (distance === 0) return undefined;
+      if (!nearest || distance < nearest.distance) nearest = { column, block, distance };
+    }
+  }
+  return nearest;
+}
 
 /** The start of the half hour at this height, as 'HH:mm'. */
 export function slotAt(y) {
