@@ -22,7 +22,7 @@ function FadeIn({ children }) {
 export function DialogFrame({ title, onClose, tall, footer, above, children }) {
   const { wide } = useLayout();
   const insets = useSafeAreaInsets();
-  const shape = wide ? `w-[440px] rounded-xl ${tall ? 'h-[640px]' : ''}` : `rounded-t-xl ${tall ? 'grow' : ''}`;
+  const shape = wide ? `w-[440px] rounded-xl ${tall ? 'h-[720px]' : ''}` : `rounded-t-xl ${tall ? 'grow' : ''}`;
 
   return (
     <Modal

@@ -140,6 +140,14 @@ describe('the list', () => {
     expect(rows).toEqual(['earlier', 'On now', 'overstaying', 'due', 'Next', 'soon', 'Later today', 'noon']);
   });
 
+  test('empty days in a row share one heading', () => {
+    expect(rowsOf(daysFor([request('third', 57, 58)]))).toMatchObject([
+      { date: '2027-06-15', lastDate: '2027-06-16', note: 'Nothing booked' },
+      { date: '2027-06-17', count: 1 },
+      { kind: 'span' },
+    ]);
+  });
+
   test('days that are not on the device share one notice, and none is called free', () => {
     const partly = dates.map((day, index) => (index ? { ...day, state: 'missing' } : day));
     expect(rowsOf(daysFor([], { dates: partly }))).toMatchObject([

@@ -19,6 +19,8 @@ export function partsOfToday(spans, now) {
   return parts;
 }
 
+const EMPTY = 'Nothing booked';
+
 const spanRows = (day, spans) => spans.map((span) => ({ kind: 'span', key: day.date + span.id, span }));
 
 function todayRows(day, now, withEarlier) {
@@ -30,7 +32,7 @@ function todayRows(day, now, withEarlier) {
     kind: 'heading',
     key: day.date,
     date: day.date,
-    note: earlier.length ? 'Nothing more' : 'Nothing booked',
+    note: earlier.length ? 'Nothing more' : EMPTY,
   };
   return [
     ...(earlier.length ? [{ kind: 'earlier', key: 'earlier', count: earlier.length }] : []),
@@ -41,7 +43,7 @@ function todayRows(day, now, withEarlier) {
   ];
 }
 
-/** The rows of the list view. Days in a row that are not known share one heading and one notice. */
+/** The rows of the list view. Days in a row that are empty, or not known, share one heading. */
 export function listRows(days, { today, now, withEarlier }) {
   const rows = [];
   for (const day of days) {
@@ -49,12 +51,11 @@ export function listRows(days, { today, now, withEarlier }) {
     const heading = { kind: 'heading', key: date, date };
     if (state === 'known' && date === today) {
       rows.push(...todayRows(day, now, withEarlier));
+    } else if (state === 'known' && spans.length + closed.length === 0 && rows.at(-1)?.note === EMPTY) {
+      rows.at(-1).lastDate = date;
     } else if (state === 'known') {
       const count = spans.filter((span) => span.start.date === date).length;
-      rows.push(
-        { ...heading, count, note: spans.length ? '' : 'Nothing booked' },
-        ...spanRows(day, [...closed, ...spans]),
-      );
+      rows.push({ ...heading, count, note: spans.length ? '' : EMPTY }, ...spanRows(day, [...closed, ...spans]));
     } else if (rows.at(-1)?.state === state && spans.length === 0) {
       rows.at(-2).lastDate = date;
     } else {

@@ -25,6 +25,7 @@ import { WallText, useUnit } from './WallText';
 
 const PAGE_MS = 12_000;
 const FOOT_HEIGHT = 32;
+const NOTHING_BOOKED = 'Nothing booked today';
 
 function DateLine({ date }) {
   const { stale, words } = useFreshness();
@@ -67,7 +68,7 @@ function Pages({ day, size, now, conflictsOf }) {
       <WallPage page={pages[index]} width={size.width} now={now} conflictsOf={conflictsOf} />
       <WallText size={21} weight="semibold" tone="textSoft" className="text-center">
         {dotted(
-          day.spans.length === 0 && 'Nothing booked today',
+          day.spans.length === 0 && NOTHING_BOOKED,
           pages[index].later && 'Later today',
           pages.length > 1 && `Page ${index + 1} of ${pages.length}`,
         )}
@@ -76,22 +77,22 @@ function Pages({ day, size, now, conflictsOf }) {
   );
 }
 
-function NotKnown({ state }) {
-  const loading = state === 'loading';
+const WITHOUT_LANES = {
+  loading: { words: 'Loading today…', tone: 'textSoft', role: 'progressbar', 'aria-label': 'Loading' },
+  missing: {
+    words: 'Today is not on this screen yet.\nIt will show as soon as there is a signal.',
+    tone: 'warning',
+    role: 'alert',
+  },
+  known: { words: NOTHING_BOOKED, tone: 'textSoft' },
+};
+
+function WithoutLanes({ state }) {
+  const { words, tone, ...spoken } = WITHOUT_LANES[state];
   return (
-    <View
-      role={loading ? 'progressbar' : 'alert'}
-      aria-label={loading ? 'Loading' : undefined}
-      className="flex-1 justify-center"
-    >
-      <WallText
-        size={36}
-        weight="bold"
-        tone={loading ? 'textSoft' : 'warning'}
-        numberOfLines={4}
-        className="text-center"
-      >
-        {loading ? 'Loading today…' : 'Today is not on this screen yet.\nIt will show as soon as there is a signal.'}
+    <View {...spoken} className="flex-1 justify-center">
+      <WallText size={36} weight="bold" tone={tone} numberOfLines={4} className="text-center">
+        {words}
       </WallText>
     </View>
   );
@@ -106,6 +107,7 @@ export function WallBoard({ controls }) {
   const { date, time } = toSite(now, project.time_zone);
   const { days, conflictsOf } = useBoard(date, date);
   const [day] = days;
+  const hasLanes = day.state === 'known' && day.spans.length + day.closed.length > 0;
   useConstantPolling();
   useStayAwake();
 
@@ -119,7 +121,7 @@ export function WallBoard({ controls }) {
     <ThemeScope scheme="dark" className="flex-1">
       <StatusBar hidden />
       <View className="flex-1 bg-page" style={[margins, { gap: 16 * unit }]}>
-        <View className="flex-row flex-wrap items-center" style={{ columnGap: 16 * unit }}>
+        <View className="flex-row flex-wrap items-center" style={{ gap: 16 * unit }}>
           <Mark size={56 * unit} />
           <View className="shrink grow-[99] basis-56">
             <WallText role="heading" size={34} weight="bold">
@@ -140,9 +142,7 @@ export function WallBoard({ controls }) {
           </View>
         </View>
         <Measured>
-          {(size) =>
-            day.state === 'known' ? <Pages {...{ day, size, now, conflictsOf }} /> : <NotKnown state={day.state} />
-          }
+          {(size) => (hasLanes ? <Pages {...{ day, size, now, conflictsOf }} /> : <WithoutLanes state={day.state} />)}
         </Measured>
       </View>
     </ThemeScope>
