@@ -1,6 +1,6 @@
 import { act, fireEvent, waitFor, within } from '@testing-library/react-native';
 import { activateKeepAwakeAsync } from 'expo-keep-awake';
-import { BackHandler, Platform } from 'react-native';
+import { BackHandler, Platform, StyleSheet } from 'react-native';
 import { PointerType } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { todayAt } from '#rules/time';
@@ -93,11 +93,23 @@ test('a finger that rests on an empty slot still scrolls the grid, and a slow ta
   expect(screen.getByLabelText('Gate: Gate A')).toBeOnTheScreen();
 });
 
-test('a week that opens on a late day has its names over their columns before any scroll', async () => {
+test('a long press in the week moves a booking to another day, at the same time', async () => {
   const site = await newSite();
-  await site.book({ date: '2031-06-14', title: 'Drywall' });
-  await site.book({ date: '2031-06-14', title: 'Rebar' });
-  await openApp(site.member, site.path('calendar?view=week&date=2031-06-14'));
+  await site.book({ date: '2027-06-13', title: 'Drywall' });
+  await openApp(site.member, site.path('calendar?view=week&date=2027-06-13'));
+  await screen.findByLabelText(/^Drywall, /);
+
+  const { top, height } = StyleSheet.flatten(screen.getByLabelText(/^Tue, Jun 15/).props.style);
+  longPress(height / 2, top + height / 2);
+  await screen.findByText(/^Moved to .*9:00\s–\s10:00\sAM/);
+  expect(await within(screen.getByLabelText(/^Tue, Jun 15/)).findByLabelText(/^Drywall, /)).toBeOnTheScreen();
+});
+
+test('a day that opens on a far lane has its names over their columns before any scroll', async () => {
+  const site = await newSite();
+  for (const name of ['Gate C', 'Gate D', 'Gate E', 'Gate F']) await site.add('gates', { name });
+  await site.book({ date, title: 'Drywall', equipment_ids: [site.hoist] });
+  await openApp(site.member, site.path(`calendar?date=${date}`));
   await screen.findByLabelText(/^Drywall, /);
 
   const { x } = screen.getByLabelText('Hours').findByProps({ horizontal: true }).props.contentOffset;

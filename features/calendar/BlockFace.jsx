@@ -5,13 +5,14 @@ import { Text } from '@/components/Text';
 import { useTheme } from '@/components/theme';
 import { TypeIcon } from '@/components/TypeIcon';
 import { STATUS_ICONS } from '@/constants/labels';
-import { formatShortTime } from '@/utils/format';
+import { formatShortTime, formatTime } from '@/utils/format';
 import { titleLines } from './titleLines';
 
 const LINE = 16;
 const ICON = 14;
 const SIDES = 10;
 const TIME_WIDTH = 36;
+const FULL_TIME_WIDTH = 58;
 const UNREAD_WIDTH = 26;
 const BOX = { overflow: 'hidden', borderRadius: 8, borderWidth: 2, paddingHorizontal: 3, paddingVertical: 2 };
 
@@ -56,23 +57,24 @@ function Unread({ count, style }) {
   );
 }
 
-/** What a block says, as far as its size allows. The time is the first to go, since the grid tells it too. */
-export function BlockFace({ request, time, width, height, inConflict, marks = [], unread }) {
+/** What a block says, as far as its size allows. `besideHours`, which tell the time too, that is the first to go. */
+export function BlockFace({ request, time, besideHours = true, width, height, inConflict, marks = [], unread }) {
   const { ink } = lookOf(request, useTheme().colors);
   const lettering = { size: 'caption', tone: ink, allowFontScaling: false };
   const lines = Math.floor((height - 8) / LINE) - 1;
 
-  let room = width - SIDES - 2 * ICON;
+  let room = width - SIDES - 2 * ICON - (besideHours ? 0 : FULL_TIME_WIDTH);
   const takes = (needed) => room >= needed && (room -= needed) >= 0;
   const flags = (inConflict ? [CONFLICT_MARK, ...marks] : marks).filter((mark) => mark.icon && takes(ICON + 2));
   const unreadInRow = unread > 0 && takes(UNREAD_WIDTH);
+  const shownTime = besideHours ? takes(TIME_WIDTH) && formatShortTime(time) : formatTime(time);
 
   return (
     <>
       <View style={styles.row}>
         <TypeIcon type={request.type} size={ICON} color={ink} />
         <Text {...lettering} numberOfLines={1} style={styles.time}>
-          {takes(TIME_WIDTH) ? formatShortTime(time) : ''}
+          {shownTime}
         </Text>
         {unreadInRow && <Unread count={unread} />}
         {flags.map(({ label, ...flag }) => (

@@ -22,6 +22,7 @@ import { CalendarControls } from './CalendarControls';
 import { BoardSummary, SiteTimeNote } from './CalendarNotes';
 import { DayView } from './DayView';
 import { DetailPanel } from './DetailPanel';
+import { EmptyHint } from './EmptyHint';
 import { FilterChips } from './filters/FilterChips';
 import { FilterDialog } from './filters/FilterDialog';
 import { useFilters } from './filters/useFilters';
@@ -34,7 +35,7 @@ import { OptionsDialog } from './OptionsDialog';
 import { periodOf, stepNameOf, titleOf, weekOf } from './periods';
 import { useBoard } from './useBoard';
 import { useCalendarPlace } from './useCalendarPlace';
-import { WeekView } from './WeekView';
+import { WeekView } from './week/WeekView';
 
 const VIEWS = { day: DayView, week: WeekView, month: MonthView, list: ListView };
 const FULL_TITLE_FROM = 390;
@@ -55,7 +56,11 @@ const areKnown = (days) => days.every((day) => day.state === 'known');
 
 function Floating({ side, children }) {
   return (
-    <View className={`absolute bottom-4 overflow-hidden rounded-full ${side}`} style={{ boxShadow: FLOATING_SHADOW }}>
+    // The rim keeps a charcoal button apart from the dark blocks that pass under it.
+    <View
+      className={`absolute bottom-4 overflow-hidden rounded-full border-2 border-card bg-card ${side}`}
+      style={{ boxShadow: FLOATING_SHADOW }}
+    >
       {children}
     </View>
   );
@@ -77,6 +82,8 @@ export function CalendarScreen() {
   usePreloadedMonth();
 
   const count = areKnown(days) ? itemsIn(days, 'spans').length : undefined;
+  const hidden = itemsIn(days, 'hidden').length;
+  const isBare = view !== 'month' && count === 0 && itemsIn(days, 'closed').length === 0;
   const sheetDays = view === 'week' ? days : within(days, periodOf('day', date));
   const go = (screen) => router.push(projectPath(project.id, screen));
   const onClose = () => setDialog(null);
@@ -95,7 +102,11 @@ export function CalendarScreen() {
   }
   const onOpen = useSteady(({ id }) => (roomy ? setSelectedId(id) : go(`requests/${id}`)));
   const onSlot = useSteady((column, start) =>
-    book({ date: column.date, start, ...(site.itemOf(column.id)?.active && { [column.kind]: column.id }) }),
+    book({
+      date: column.date,
+      ...(start && { start }),
+      ...(site.itemOf(column.id)?.active && { [column.kind]: column.id }),
+    }),
   );
 
   const tools = {
@@ -152,16 +163,18 @@ export function CalendarScreen() {
       <View className="flex-1 flex-row">
         <View className="flex-1">
           <CalendarControls {...place} week={week} onJump={tools.jump.onPress} onOptions={() => setDialog('options')} />
-          <FilterChips filters={filters} hidden={itemsIn(days, 'hidden').length} />
+          <FilterChips filters={filters} hidden={hidden} />
           <SiteTimeNote date={date} />
           <Measured>
             {(size) => (
-              <Shown
-                {...place}
-                {...{ board, days, size, inLanes, selectedId, onOpen, onSlot }}
-                filters={filters.values}
-                onOpenDay={() => onView('day')}
-              />
+              <>
+                <Shown
+                  {...place}
+                  {...{ board, days, size, inLanes, selectedId, onOpen, onSlot }}
+                  filters={filters.values}
+                />
+                {isBare && <EmptyHint view={view} filtered={hidden > 0} />}
+              </>
             )}
           </Measured>
         </View>

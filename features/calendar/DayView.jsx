@@ -18,6 +18,10 @@ export function DayView({ board, days: [day], at, inLanes, filters, size, select
     return <Loaded query={{ error: board.error, errorUpdateCount: 1, refetch: board.refetch }} />;
   }
   return (
-    <HourGrid {...{ columns, size, selectedId, onOpen, onSlot }} focus={{ day, at, filters }} conflictsOf={board.conflictsOf} />
+    <HourGrid
+      {...{ columns, size, selectedId, onOpen, onSlot }}
+      focus={{ day, at, filters }}
+      conflictsOf={board.conflictsOf}
+    />
   );
 }

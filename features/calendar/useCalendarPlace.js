@@ -17,12 +17,14 @@ export function useCalendarPlace() {
   const date = typeof params.date === 'string' && isDate(params.date) ? params.date : today;
   const at = typeof params.at === 'string' && isTime(params.at) ? params.at : undefined;
 
+  const paramsOf = (wanted) => ({ date: wanted === today ? undefined : wanted, at: undefined });
   function onDate(wanted) {
-    if (isDate(wanted)) router.setParams({ date: wanted === today ? undefined : wanted, at: undefined });
+    if (isDate(wanted)) router.setParams(paramsOf(wanted));
   }
-  function onView(wanted) {
+  function onView(wanted, day) {
     rememberView(wanted);
-    router.setParams({ view: wanted });
+    router.setParams({ view: wanted, ...(day && paramsOf(day)) });
   }
-  return { view, date, at, today, onDate, onView, onStep: (steps) => onDate(stepFrom(view, date, steps)) };
+  const onOpenDay = (wanted) => onView('day', wanted);
+  return { view, date, at, today, onDate, onView, onOpenDay, onStep: (steps) => onDate(stepFrom(view, date, steps)) };
 }

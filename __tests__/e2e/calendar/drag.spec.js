@@ -49,11 +49,13 @@ test('a drag crosses to another gate but not to a crane, and asks first when it 
 test('a drag across the days of a week keeps the site time over a change of clocks @desktop', async ({
   site,
   open,
+  isMobile,
 }) => {
   await site.book({ title: 'Drywall', date: '2027-03-14', start: '01:00', end: '01:45' });
   const page = await open(site.member, site.path('calendar?view=week&date=2027-03-14'), { timezoneId: 'Asia/Tokyo' });
   const held = await hold(page, block(page, 'Drywall'));
-  await held.by((await column(page, 'Sun, Mar 14').boundingBox()).width, 0);
+  const { width, height } = await column(page, 'Sun, Mar 14').boundingBox();
+  await (isMobile ? held.by(0, height) : held.by(width, 0));
   await expect(readout(page)).toHaveText(/Mon, Mar 15.*Outside work hours$/);
   await held.up();
   await expect.poll(() => stored(site)).toMatchObject({ starts_at: '2027-03-15T05:00:00+00:00' });

@@ -103,6 +103,24 @@ test('keys steer the calendar, and a booking opens beside the grid @desktop-only
   await expect(block(page, 'Drywall')).toHaveAccessibleName(/Jun 11, 2031/);
 });
 
+test("a phone's week shows all seven days at once, books on any of them and opens one", async ({ site, open }) => {
+  await seedRequests(site, 7 * 12, { perDay: 12, lastDate: '2027-06-19', pending: 7 * 12 });
+  await sql(`delete from public.requests where project_id = $1 and starts_at::date = '2027-06-15'`, [site.project.id]);
+  const page = await open(site.member, site.path('calendar?view=week&date=2027-06-13'));
+  const dayOf = (number) => column(page, `Jun ${number}`);
+  for (const number of [13, 14, 16, 17, 18, 19]) {
+    await expect(dayOf(number).getByRole('button').first()).toContainText(/6:00\sAM/);
+    await expect(dayOf(number).getByRole('button').nth(1)).toBeInViewport({ ratio: 0.9 });
+  }
+
+  await dayOf(15).click({ position: { x: 60, y: 30 } });
+  await expect(field(page, 'Date')).toHaveValue('2027-06-15');
+  await page.goBack();
+  await page.getByRole('button', { name: /^Open Thu, Jun 17/ }).click();
+  await expect(title(page, /^Thu, June? 17/)).toBeVisible();
+  await expect(column(page, 'Gate A')).toBeVisible();
+});
+
 test('a day opens where its bookings are, even when they are all in a lane out of sight', async ({ site, open }) => {
   const pump = await site.add('equipment', { name: 'Pump', kind: 'pump' });
   await site.book({ title: 'Deck', start: '14:00', end: '15:00', equipment_ids: [pump] });

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { isClosure } from '#rules/conflicts';
-import { DAY_MINUTES, timeOf } from '#rules/time';
+import { timeOf } from '#rules/time';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { ThemeScope, useTheme } from '@/components/theme';
@@ -12,29 +12,22 @@ import { useProject } from '@/store/project';
 import { dotted, formatHours } from '@/utils/format';
 import { BlockFace, boxOf } from '../BlockFace';
 import { closedWords } from '../Closed';
-import { SHORTEST_DRAWN_MINUTES, offHoursOf } from '../dayLayout';
-import { yOf } from './gridLayout';
+import { offHoursOf } from '../dayLayout';
+import { onGrid } from './gridLayout';
 
 // A rejected request is sent for approval again by a move, so it is checked as one that holds its slot.
 const conflictsAt = (request, { slot }, conflictsOf) =>
   slot ? conflictsOf({ ...request, ...slot, status: 'pending' }) : [];
 
-const onGrid = (column, frame) => ({ ...frame, left: column.left + frame.left });
-
 /** The held block where it would land, a veil over where it was, and a ring round whatever is in its way. */
-export function Ghost({ drag, columns, conflictsOf }) {
+export function Ghost({ drag, columns, geometry, conflictsOf }) {
   const { held, landing } = useStore(drag.store);
   const { colors } = useTheme();
   if (!landing) return null;
 
   const { request } = held.span;
   const inTheWay = conflictsAt(request, landing, conflictsOf).map((conflict) => conflict.id);
-  const from = Math.max(landing.from, 0);
-  const size = {
-    width: landing.column.width - 12,
-    height: yOf(Math.max(Math.min(landing.to, DAY_MINUTES) - from, SHORTEST_DRAWN_MINUTES)),
-  };
-  const lifted = { ...size, top: yOf(from), left: landing.column.left + 9, outlineColor: colors.brand };
+  const lifted = geometry.ghostOf(held, landing);
 
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.over]}>
@@ -49,8 +42,14 @@ export function Ghost({ drag, columns, conflictsOf }) {
             />
           )),
       )}
-      <View style={[boxOf(request, colors), styles.ring, styles.floating, lifted]}>
-        <BlockFace {...size} request={request} time={timeOf(landing.from)} inConflict={inTheWay.length > 0} />
+      <View style={[boxOf(request, colors), styles.ring, styles.floating, lifted, { outlineColor: colors.brand }]}>
+        <BlockFace
+          {...lifted}
+          request={request}
+          time={timeOf(landing.from)}
+          besideHours={geometry.showsHours}
+          inConflict={inTheWay.length > 0}
+        />
       </View>
     </View>
   );

@@ -1,6 +1,6 @@
 import { memo, useRef } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { DAY_MINUTES, timeOf } from '#rules/time';
+import { timeOf } from '#rules/time';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touch } from '@/components/Touch';
@@ -10,7 +10,7 @@ import { formatTime } from '@/utils/format';
 import { Hatch, closedHours, closedWords } from '../Closed';
 import { RequestBlock } from '../RequestBlock';
 import { UNKNOWN_WORDS } from '../UnknownDays';
-import { slotAt, yOf } from './gridLayout';
+import { onGrid, yOf } from './gridLayout';
 import { useIsDrawn } from './useIsDrawn';
 
 const LABEL_EVERY = yOf(180);
@@ -19,14 +19,19 @@ const LABEL_EVERY = yOf(180);
 function RepeatedLabel({ icon, text, height }) {
   return Array.from({ length: Math.max(1, Math.round(height / LABEL_EVERY)) }, (_, index) => (
     <View key={index} aria-hidden className="absolute inset-x-0 p-1.5" style={{ top: index * LABEL_EVERY }}>
-      <Text size="caption" weight="semibold" allowFontScaling={false} numberOfLines={height > 76 ? 4 : 2}>
+      <Text
+        size="caption"
+        weight="semibold"
+        allowFontScaling={false}
+        numberOfLines={Math.min(4, Math.floor((height - 8) / 16))}
+      >
         <Icon name={icon} size={12} /> {text}
       </Text>
     </View>
   ));
 }
 
-function ClosedBlock({ span, frame }) {
+function ClosedBlock({ span, frame, besideHours = true }) {
   const words = closedWords(span.closure, useSite());
   return (
     <View
@@ -37,12 +42,16 @@ function ClosedBlock({ span, frame }) {
       style={[frame, styles.inert]}
     >
       <Hatch />
-      <RepeatedLabel icon="lock-closed" text={words} height={frame.height} />
+      <RepeatedLabel
+        icon="lock-closed"
+        text={besideHours ? words : `${closedHours(span)}\n${words}`}
+        height={frame.height}
+      />
     </View>
   );
 }
 
-function Unknown({ state }) {
+function Unknown({ column: { state, height } }) {
   const loading = state === 'loading';
   return (
     <View
@@ -55,7 +64,7 @@ function Unknown({ state }) {
       <RepeatedLabel
         icon={loading ? 'hourglass-outline' : 'cloud-offline-outline'}
         text={UNKNOWN_WORDS[state]}
-        height={yOf(DAY_MINUTES)}
+        height={height}
       />
     </View>
   );
@@ -74,17 +83,19 @@ function Fold({ fold, onPress }) {
   );
 }
 
-/** A lane or a day. */
+/** A lane or a day, standing or on its side. */
 export const GridColumn = memo(function GridColumn(props) {
-  const { column, zone, now, unread, conflictsOf, selectedId, onOpen, onSlot, onFold } = props;
-  const isDrawn = useIsDrawn(props);
+  const { column, geometry, firstView, zone, now, unread, conflictsOf, selectedId, onOpen, onSlot, onFold } = props;
+  const { left, top, width, height } = column;
+  const isFrameDrawn = useIsDrawn(firstView);
+  const isDrawn = ({ frame }) => isFrameDrawn(onGrid(column, frame));
 
   // A browser's click has its `offsetY`. Android measures a touch's end from whatever block it has slid onto.
   const touchedY = useRef(0);
-  const pressSlot = ({ nativeEvent }) => onSlot(column, slotAt(nativeEvent.offsetY ?? touchedY.current));
+  const pressSlot = ({ nativeEvent }) => onSlot(column, geometry.slotAt(nativeEvent.offsetY ?? touchedY.current));
 
   function drawBlock({ span, frame }) {
-    if (span.closure) return <ClosedBlock key={span.id} span={span} frame={frame} />;
+    if (span.closure) return <ClosedBlock key={span.id} span={span} frame={frame} besideHours={geometry.showsHours} />;
     const marks = marksOf(span.request, now);
     return (
       <RequestBlock
@@ -92,6 +103,7 @@ export const GridColumn = memo(function GridColumn(props) {
         {...frame}
         request={span.request}
         time={span.start.time}
+        besideHours={geometry.showsHours}
         zone={zone}
         inConflict={conflictsOf(span.request).length > 0}
         marks={marks.length ? marks : undefined}
@@ -103,7 +115,7 @@ export const GridColumn = memo(function GridColumn(props) {
   }
 
   return (
-    <View role="group" aria-label={column.name} style={{ width: column.width, height: yOf(DAY_MINUTES) }}>
+    <View role="group" aria-label={column.name} style={[styles.placed, { left, top, width, height }]}>
       {/* Without a pointer, the Book button does this job. */}
       <Pressable
         testID="slots"
@@ -114,7 +126,7 @@ export const GridColumn = memo(function GridColumn(props) {
         onPress={pressSlot}
         className="absolute inset-0 border-l border-line"
       />
-      {column.state !== 'known' && <Unknown state={column.state} />}
+      {column.state !== 'known' && <Unknown column={column} />}
       {column.closed.map((span) => (
         <ClosedBlock
           key={span.id}
@@ -130,4 +142,4 @@ export const GridColumn = memo(function GridColumn(props) {
   );
 });
 
-const styles = StyleSheet.create({ inert: { pointerEvents: 'none' } });
+const styles = StyleSheet.create({ placed: { position: 'absolute' }, inert: { pointerEvents: 'none' } });

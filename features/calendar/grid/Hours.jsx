@@ -15,15 +15,15 @@ const HOURS = Array.from({ length: 24 }, (_, hour) => ({
 }));
 
 /** What lies under the columns: a line and a label for each hour, and a shade outside the work hours. */
-export const Hours = memo(function Hours(props) {
-  const isDrawn = useIsDrawn(props);
+export const Hours = memo(function Hours({ firstView }) {
+  const isDrawn = useIsDrawn(firstView);
   const hour = [styles.hour, { borderTopColor: useTheme().colors.line }];
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
       {offHoursOf(useProject()).map(({ from, to }) => (
         <View key={to} className="absolute inset-x-0 bg-offHours" style={{ top: yOf(from), height: yOf(to - from) }} />
       ))}
-      {HOURS.filter(isDrawn).map(({ time, frame }) => (
+      {HOURS.filter(({ frame }) => isDrawn(frame)).map(({ time, frame }) => (
         <Text key={time} size="caption" tone="textHint" allowFontScaling={false} style={[hour, frame]}>
           {formatHour(time)}
         </Text>

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { edgeSpeed, landingOf, mayEnter } from './dragging';
-import { blockAt, columnAt, minutesAt } from './gridLayout';
+import { blockAt } from './gridLayout';
 
 const STILL_WITHIN = 8;
 const LONGEST_FRAME_MS = 50;
@@ -23,11 +23,11 @@ export function createDrag(grid) {
 
   function follow() {
     const { held, landing } = store.getState();
-    const { columns, zone, onSnap } = grid();
+    const { columns, geometry, zone, onSnap } = grid();
     const point = onGrid(pointer);
-    const under = columnAt(columns, point.x);
+    const under = geometry.columnAt(columns, point);
     const column = mayEnter(held.span.request, held.origin, under) ? under : (landing?.column ?? held.origin);
-    const next = landingOf(held.span, held.origin, column, minutesAt(point.y - held.y), zone);
+    const next = landingOf(held.span, held.origin, column, geometry.minutesOver(point.y - held.y), zone);
     if (next.from === landing?.from && column.id === landing.column.id) return;
     store.setState({ landing: next });
     onSnap();
@@ -35,10 +35,10 @@ export function createDrag(grid) {
 
   function scrollAtEdges(before) {
     frame = requestAnimationFrame((now) => {
-      const { scroll } = grid();
+      const { scroll, geometry } = grid();
       const elapsed = Math.min(now - (before ?? now), LONGEST_FRAME_MS);
       scroll.by({
-        x: elapsed * edgeSpeed(pointer.x, began.x, scroll.window.width),
+        x: geometry.showsHours ? elapsed * edgeSpeed(pointer.x, began.x, scroll.window.width) : 0,
         y: elapsed * edgeSpeed(pointer.y, began.y, scroll.window.height),
       });
       follow();
@@ -65,7 +65,7 @@ export function createDrag(grid) {
     lift() {
       if (store.getState().held) return;
       anchor = onGrid(began);
-      const origin = columnAt(grid().columns, anchor.x);
+      const origin = grid().geometry.columnAt(grid().columns, anchor);
       const block = blockAt(origin, anchor);
       if (began.x < 0 || !block?.span.request) return;
       if (!grid().mayMove(block.span.request)) {

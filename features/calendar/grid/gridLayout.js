@@ -1,6 +1,6 @@
 // Where everything on the hour grid goes, in points.
 import { DAY_MINUTES, timeOf } from '#rules/time';
-import { clustersOf, mostTracksOf } from '../dayLayout';
+import { SHORTEST_DRAWN_MINUTES, clustersOf, mostTracksOf } from '../dayLayout';
 
 export const GUTTER = 48;
 export const HOUR_HEIGHT = 100;
@@ -9,12 +9,27 @@ const COMFORTABLE_WIDTH = 76;
 const FOLD_WIDTH = 50;
 const FOLD_MINUTES = 60;
 const SLOT_MINUTES = 30;
-const GAP = 2;
+export const GAP = 2;
+const CLEAR_OF_BOOK_BUTTON = 88;
 /** So much of a block must be in view for it to count as shown. */
 const GLIMPSE = 40;
 
 export const yOf = (minutes) => (minutes / 60) * HOUR_HEIGHT;
 export const minutesAt = (y) => (y / HOUR_HEIGHT) * 60;
+
+/** The part of a grid of this size that scrolls sideways. */
+export const windowOf = (size) => ({ ...size, width: size.width - GUTTER });
+
+export function contentOf(columns) {
+  const { left, top, width, height } = columns.at(-1);
+  return { width: left + width, height: top + height + CLEAR_OF_BOOK_BUTTON };
+}
+
+/** A frame in a column, as measured from the corner of the whole grid. */
+export const onGrid = (column, frame) => ({ ...frame, left: column.left + frame.left, top: column.top + frame.top });
+
+/** How far to scroll sideways to show a frame. */
+export const leftShowing = ({ left, width }, room) => (left + width <= room ? 0 : left);
 
 const frameOf = ({ from, to }, left, right) => ({
   top: yOf(from) + GAP / 2,
@@ -62,7 +77,7 @@ function placeCluster({ spans, tracks }, room) {
 }
 
 /**
- * Gives each column its `left`, `width`, `blocks` and `folds`. A column grows from `narrowest` to `widest` with
+ * Gives each column its frame, `blocks` and `folds`. A column grows from `narrowest` to `widest` with
  * the bookings that overlap in it, and all share any `room` that is left. With `squeeze` they never outgrow it.
  */
 export function placeColumns(columns, { room, narrowest, widest, squeeze }) {
@@ -84,7 +99,9 @@ export function placeColumns(columns, { room, narrowest, widest, squeeze }) {
     return {
       ...column,
       left,
+      top: 0,
       width,
+      height: yOf(DAY_MINUTES),
       blocks: placed.flatMap((cluster) => cluster.blocks),
       folds: placed.flatMap((cluster) => cluster.folds),
     };
@@ -96,7 +113,8 @@ export const columnAt = (columns, x) => columns.find((column) => x < column.left
 
 function isUnder(column, { x, y }) {
   const inside = (value, start, length) => value >= start && value <= start + length;
-  return ({ frame }) => inside(x - column.left, frame.left, frame.width) && inside(y, frame.top, frame.height);
+  return ({ frame }) =>
+    inside(x - column.left, frame.left, frame.width) && inside(y - column.top, frame.top, frame.height);
 }
 
 export const blockAt = (column, point) => column.blocks.find(isUnder(column, point));
@@ -119,7 +137,22 @@ export function nearestToView(columns, view) {
 }
 
 /** The start of the half hour at this height, as 'HH:mm'. */
-export function slotAt(y) {
+function slotAt(y) {
   const minutes = Math.min(Math.max(minutesAt(y), 0), DAY_MINUTES - 1);
   return timeOf(Math.floor(minutes / SLOT_MINUTES) * SLOT_MINUTES);
 }
+
+function ghostOf(_, { column, from, to }) {
+  const start = Math.max(from, 0);
+  const minutes = Math.max(Math.min(to, DAY_MINUTES) - start, SHORTEST_DRAWN_MINUTES);
+  return { left: column.left + 9, top: yOf(start), width: column.width - 12, height: yOf(minutes) };
+}
+
+/** What a point means among columns of hours, and where a held block is drawn. */
+export const BY_HOUR = {
+  showsHours: true,
+  columnAt: (columns, { x }) => columnAt(columns, x),
+  slotAt,
+  minutesOver: minutesAt,
+  ghostOf,
+};

@@ -41,13 +41,14 @@ function gestureFor(drag) {
 }
 
 /** Long-press and drag for a grid's blocks: the `drag`, and the `gesture` that drives it. */
-export function useDrag(columns, scroll, onTap) {
+export function useDrag({ columns, geometry, scroll, onTap }) {
   const project = useProject();
   const move = useMove();
   const allowedActions = useAllowedActions();
 
   const grid = useSteady(() => ({
     columns,
+    geometry,
     scroll,
     onTap,
     takesTouch: NATIVE,

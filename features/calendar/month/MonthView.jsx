@@ -20,7 +20,11 @@ function AgendaHead({ day, onDate, onOpenDay }) {
   return (
     <View className="flex-row items-center justify-between gap-1 rounded-t-xl border-t border-line bg-card p-2">
       <IconButton label="Previous day" icon="chevron-back" look="card" onPress={() => onDate(addDays(day.date, -1))} />
-      <Touch aria-label={`${words}. Open the day`} onPress={onOpenDay} className="min-h-12 shrink justify-center">
+      <Touch
+        aria-label={`${words}. Open the day`}
+        onPress={() => onOpenDay(day.date)}
+        className="min-h-12 shrink justify-center"
+      >
         <View className="rounded-full bg-strong px-4 py-2">
           <Text size="small" weight="semibold" tone="onStrong" numberOfLines={1}>
             {words}

@@ -1,0 +1,41 @@
+import { minutesOf, toSite } from '#rules/time';
+import { offHoursOf } from '../dayLayout';
+import { HOUR_HEIGHT, leftShowing, minutesAt, nearestToView, yOf } from './gridLayout';
+
+function topMinutesOf({ day, at }, project, shownMinutes) {
+  if (at) return minutesOf(at) - 60;
+  const now = toSite(Date.now(), project.time_zone);
+  const first =
+    (day.spans.find((span) => span.start.date === day.date) ?? day.spans[0])?.from ?? minutesOf(project.work_start);
+  const last = Math.max(0, ...day.spans.map((span) => span.to));
+  const isOff = offHoursOf(project).some(({ from, to }) => from <= now.minutes && now.minutes < to);
+  if (now.date !== day.date || (isOff && (now.minutes < first || now.minutes > last))) return first;
+  // Near the end of the day's bookings, more of what is past beats empty hours.
+  const showingLast = Math.max(last, now.minutes + 60) + 60 - shownMinutes;
+  return Math.min(now.minutes - 45, Math.max(first, showingLast));
+}
+
+function leftOf({ day, at }, columns, room) {
+  const ofDay = columns.filter((column) => column.date === day.date);
+  const holding = (test) => ofDay.find((column) => column.spans.some((span) => span.start.time === at && test(span)));
+  const column = holding((span) => span.request?.unsent) ?? holding(() => true) ?? ofDay[0];
+  return leftShowing(column, room);
+}
+
+const justAboveHour = (minutes) => Math.floor(minutes / 60) * HOUR_HEIGHT - 12;
+
+/**
+ * At the time that the address names, else at now during today's work, else at the day's first booking.
+ * Where that shows no booking, at the nearest `among` these columns.
+ */
+export function hourOpening(focus, columns, among, window, project) {
+  const x = leftOf(focus, columns, window.width);
+  const y = justAboveHour(topMinutesOf(focus, project, minutesAt(window.height)));
+  const nearest = !focus.at && nearestToView(among, { ...window, x, y });
+  if (!nearest) return { x, y };
+  // The last of the morning's bookings brings those before it into view too.
+  const { from, to } = nearest.block.span;
+  const first = Math.min(...nearest.column.spans.map((span) => span.from));
+  const top = Math.min(from, Math.max(first, to + 60 - minutesAt(window.height)));
+  return { x: leftShowing(nearest.column, window.width), y: justAboveHour(yOf(from) < y ? top : from) };
+}
