@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { IconDisc } from './Fact';
-import { Icon } from './Icon';
+import { ChosenMark } from './form/ChosenMark';
 import { Text } from './Text';
 import { Touch } from './Touch';
 
@@ -24,11 +24,7 @@ export function ChoiceCard({ icon, label, text, chosen = false, onPress }) {
           </Text>
         )}
       </View>
-      <Icon
-        name={chosen ? 'checkmark-circle' : 'ellipse-outline'}
-        size={24}
-        tone={chosen ? 'brandText' : 'fieldBorder'}
-      />
+      <ChosenMark chosen={chosen} />
     </Touch>
   );
 }

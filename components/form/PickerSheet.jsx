@@ -1,14 +1,12 @@
 import { FlatList, View } from 'react-native';
 import { Button } from '../Button';
 import { Dialog } from '../Dialog';
-import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Touch } from '../Touch';
+import { ChosenMark } from './ChosenMark';
 import { SearchField } from './SearchField';
 
 function Option({ option, chosen, multiple, onPress }) {
-  const unchosenIcon = multiple ? 'square-outline' : 'ellipse-outline';
-  const chosenIcon = multiple ? 'checkbox' : 'checkmark-circle';
   return (
     <Touch
       role={multiple ? 'checkbox' : 'radio'}
@@ -28,7 +26,7 @@ function Option({ option, chosen, multiple, onPress }) {
           </Text>
         )}
       </View>
-      <Icon name={chosen ? chosenIcon : unchosenIcon} size={24} tone={chosen ? 'brandText' : 'fieldBorder'} />
+      <ChosenMark chosen={chosen} multiple={multiple} />
     </Touch>
   );
 }

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { Banner, FailureBanner } from '@/components/Banner';
 import { Button } from '@/components/Button';
-import { Icon } from '@/components/Icon';
+import { ChosenMark } from '@/components/form/ChosenMark';
 import { Skeleton } from '@/components/Loaded';
 import { Text } from '@/components/Text';
 import { Touch } from '@/components/Touch';
@@ -15,11 +15,7 @@ function Offer({ plan, chosen, onPress }) {
       onPress={onPress}
       className={`flex-row items-center gap-3 rounded-lg border-2 bg-card p-4 ${chosen ? 'border-brand' : 'border-line'}`}
     >
-      <Icon
-        name={chosen ? 'checkmark-circle' : 'ellipse-outline'}
-        size={24}
-        tone={chosen ? 'brandText' : 'fieldBorder'}
-      />
+      <ChosenMark chosen={chosen} />
       <Text size="heading" weight="semibold" className="flex-1">
         {plan.name}
       </Text>

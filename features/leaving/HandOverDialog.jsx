@@ -6,7 +6,7 @@ import { FailureBanner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Dialog } from '@/components/Dialog';
 import { EmptyState } from '@/components/EmptyState';
-import { Icon } from '@/components/Icon';
+import { ChosenMark } from '@/components/form/ChosenMark';
 import { Loaded, Skeleton } from '@/components/Loaded';
 import { Text } from '@/components/Text';
 import { Touch } from '@/components/Touch';
@@ -31,11 +31,7 @@ function Admin({ admin, chosen, onPress }) {
           {admin.email}
         </Text>
       </View>
-      <Icon
-        name={chosen ? 'checkmark-circle' : 'ellipse-outline'}
-        size={24}
-        tone={chosen ? 'brandText' : 'fieldBorder'}
-      />
+      <ChosenMark chosen={chosen} />
     </Touch>
   );
 }

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { Badge } from '@/components/Badge';
-import { Icon } from '@/components/Icon';
+import { ChosenMark } from '@/components/form/ChosenMark';
 import { Text } from '@/components/Text';
 import { Touch } from '@/components/Touch';
 import { conflictLine } from '@/features/requests/ConflictNotice';
@@ -32,7 +32,7 @@ export function PlannedDate({ planned, onPress }) {
       onPress={onPress}
       className="min-h-14 flex-row items-center gap-3 border-b border-line px-4 py-2"
     >
-      <Icon name={booked ? 'checkbox' : 'square-outline'} size={24} tone={booked ? 'brandText' : 'fieldBorder'} />
+      <ChosenMark multiple chosen={booked} />
       <View className="flex-1">
         <View className="flex-row items-center gap-2">
           <Text weight={booked ? 'semibold' : 'regular'} tone={booked ? 'text' : 'textHint'} className="flex-1">
