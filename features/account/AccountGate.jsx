@@ -7,8 +7,9 @@ import { Button } from '@/components/Button';
 import { Field } from '@/components/form/Field';
 import { TextField } from '@/components/form/TextField';
 import { useSubmit } from '@/components/form/useSubmit';
-import { signOut } from '@/store/session';
+import { useUser } from '@/store/UserScope';
 import { useProfile, useSaveProfile } from './queries';
+import { useSignOut } from './useSignOut';
 import { WelcomeFrame } from './WelcomeFrame';
 
 const resolver = zodResolver(z.object({ display_name: displayNameSchema }));
@@ -16,8 +17,13 @@ const resolver = zodResolver(z.object({ display_name: displayNameSchema }));
 function NameStep() {
   const form = useForm({ resolver, defaultValues: { display_name: '' } });
   const { submit, failure, busy } = useSubmit(form, useSaveProfile().mutateAsync);
+  const { email } = useUser();
+  const signOut = useSignOut({ keepLink: true });
   return (
-    <WelcomeFrame title="What is your name?" text="The people on your sites see it on your bookings.">
+    <WelcomeFrame
+      title="What is your name?"
+      text={`You are new here as ${email}. The people on your sites see your name on your bookings.`}
+    >
       <Field
         as={TextField}
         form={form}
@@ -31,6 +37,7 @@ function NameStep() {
       />
       <FailureBanner error={failure} />
       <Button main look="brand" label="Continue" busy={busy} onPress={submit} />
+      <Button look="plain" label="Use another e-mail" onPress={signOut} />
     </WelcomeFrame>
   );
 }
@@ -38,6 +45,7 @@ function NameStep() {
 /** Holds the app back until the person has an account and a name. */
 export function AccountGate({ children }) {
   const profile = useProfile();
+  const signOut = useSignOut({ keepLink: true });
   if (profile.data) return profile.data.display_name ? children : <NameStep />;
   return (
     <WelcomeFrame title="Signing you in" text="Getting your account ready.">

@@ -5,8 +5,11 @@ import { useUserScope } from '@/store/UserScope';
 import { countOf } from '@/utils/format';
 import { leaveToProjects } from '@/utils/navigation';
 
-/** Signs out and clears this person's cache from the device. Their unsent work stays for their next sign-in. */
-export function useSignOut() {
+/**
+ * Signs out and clears this person's cache from the device. Their unsent work stays for their next sign-in.
+ * `keepLink` is for before any screen has opened, when the link that opened the app has yet to be followed.
+ */
+export function useSignOut({ keepLink = false } = {}) {
   const { outbox, cache } = useUserScope();
   return async () => {
     const unsent = outbox.store.getState().items.filter((item) => item.state !== 'sent').length;
@@ -17,7 +20,7 @@ export function useSignOut() {
       danger: true,
     };
     if (unsent > 0 && !(await ask(warning))) return;
-    leaveToProjects();
+    if (!keepLink) leaveToProjects();
     await releasePushToken();
     await signOut();
     await cache.forget();

@@ -40,3 +40,17 @@ test('a link to a booking survives signing in, and signing out clears the device
   await expect(field(page, 'Work e-mail')).toBeVisible();
   await expect.poll(stored).not.toMatch(/Curtain wall|access_token/);
 });
+
+test('someone who used the wrong address changes it before giving a name, and keeps their link', async ({
+  site,
+  open,
+}) => {
+  const request = await site.book({ title: 'Curtain wall' });
+  const wrong = newEmail();
+  const page = await open(null, site.path(`requests/${request.id}`));
+  await signInByCode(page, wrong);
+  await expect(shownText(page, `You are new here as ${wrong}`)).toBeVisible();
+  await press(page, 'Use another e-mail');
+  await signInByCode(page, site.member.email);
+  await expect(page.getByRole('heading', { name: 'Curtain wall' })).toBeVisible();
+});

@@ -1,3 +1,4 @@
+import { cacheKey } from '../../../constants/storageKeys.js';
 import { loseSignal } from '../../../dev/testing/signal.js';
 import { expect, test } from '../fixtures.js';
 import { block, dialog, field, press, shownText, signInByCode } from '../steps.js';
@@ -73,4 +74,20 @@ test("a shared tablet signs out with no signal, and the next person has none of 
   await expect(shownText(tablet, 'Everything is sent')).toBeVisible();
   expect(await titlesOn(site)).toEqual([]);
   expect((await site.member.client.auth.refreshSession()).error).toBeNull();
+});
+
+test('signing out of an app that cannot get past "Signing you in" warns of unsent work', async ({ site, open }) => {
+  const page = await openCached(site, open);
+  const regainSignal = await loseSignal(page);
+  await bookUnsent(page, 'Drywall');
+  await page.addInitScript((key) => localStorage.removeItem(key), cacheKey(site.member.id));
+  await page.reload();
+  await press(page, 'Sign out');
+  await expect(shownText(page, '1 change not sent yet')).toBeVisible();
+  await press(dialog(page), 'Sign out anyway');
+  await expect(field(page, 'Work e-mail')).toBeVisible();
+
+  await regainSignal();
+  await signInByCode(page, site.member.email);
+  await expect(block(page, 'Drywall')).toHaveAccessibleName(/Pending$/);
 });
