@@ -80,3 +80,10 @@ test('an admin calls someone from Team, and changes their company', async () => 
   await screen.findByText('Ironline Rebar');
   expect(await ada.rpc('list_projects')).toMatchObject([{ company: 'Ironline Rebar' }]);
 });
+
+test('Back from a link to a section leads to More', async () => {
+  await openApp(site.admin, site.path('team'));
+  await screen.findByText('Sam Keller');
+  await tap('Back');
+  expect(await screen.findByText('You are an admin here')).toBeVisible();
+});
