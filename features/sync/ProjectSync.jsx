@@ -1,6 +1,5 @@
 import { router, usePathname } from 'expo-router';
 import { useEffect, useState } from 'react';
-import { usePeopleSearch } from '@/features/team/people';
 import { metNewerCopy } from '@/store/outbox/dependencies';
 import { useOutboxItems } from '@/store/outbox/useOutbox';
 import { useProject } from '@/store/project';
@@ -28,7 +27,6 @@ function useVersionQuestion() {
 /** What an open project does in the background to be ready for no signal, and to come back from it. */
 export function ProjectSync() {
   useOfflineWindow();
-  usePeopleSearch('');
   useVersionQuestion();
   return null;
 }

@@ -3,7 +3,7 @@ import { addDays, datesFrom, todayAt } from '#rules/time';
 import { closuresQuery } from '@/features/closures/queries';
 import { prefetchThreads } from '@/features/comments/prefetchThreads';
 import { dayQuery } from '@/features/requests/queries';
-import { memberQuery, pickListQuery } from '@/features/team/people';
+import { memberQuery, pickListQuery, prefetchTeam } from '@/features/team/people';
 import { useProject } from '@/store/project';
 import { useUserScope } from '@/store/UserScope';
 
@@ -24,6 +24,7 @@ async function fillWindow(queryClient, project) {
   await Promise.all([
     queryClient.prefetchQuery(closuresQuery(project.id)),
     queryClient.prefetchQuery(pickListQuery(project.id)),
+    prefetchTeam(queryClient, project.id),
     prefetchThreads(queryClient, project.id, [...new Set(requests.map((request) => request.id))]),
     ...[...people].filter(Boolean).map((id) => queryClient.prefetchQuery(memberQuery(project.id, id))),
   ]);
@@ -45,6 +46,8 @@ export function useOfflineWindow() {
       timer = undefined;
     }
 
+    // At once, because a form may need an escort before the rest has been read.
+    prefetchTeam(queryClient, project.id);
     const stop = feed.onSynced(() => (timer ??= setTimeout(fill, nextAt - Date.now())));
     return () => {
       stop();

@@ -91,6 +91,27 @@ export function usePerson(userId) {
   return { ...read, data: heldPeople(queryClient, id).find((person) => person.user_id === userId) };
 }
 
+const peopleQuery = (projectId, group, query) =>
+  projectQuery(projectId, ['people', group, query], {
+    watches: [{ topic: 'people' }],
+    keep: !query,
+    fleeting: Boolean(query),
+    queryFn: ({ pageParam: after }) =>
+      api.rpc('search_people', { project_id: projectId, query, group, after, limit: pageSize(after) }),
+    initialPageParam: '',
+    getNextPageParam: (page, _, after) => (page.length === pageSize(after) ? page.at(-1).sort_name : undefined),
+  });
+
+/**
+ * Keeps the team's first page ready. After a change it drops the pages that someone once scrolled through, which
+ * would otherwise all be read again. A list that is open keeps its own.
+ */
+export async function prefetchTeam(queryClient, projectId) {
+  const team = peopleQuery(projectId, 'everyone', '');
+  if (queryClient.getQueryCache().find({ queryKey: team.queryKey })?.isActive()) return;
+  await queryClient.prefetchInfiniteQuery({ ...team, pages: 1 });
+}
+
 /**
  * The project's people by name, a page at a time. `group` is 'everyone', 'admins' or 'operators'.
  * With no signal it searches those whom this device already knows.
@@ -100,24 +121,17 @@ export function usePeopleSearch(text, group = 'everyone') {
   const queryClient = useQueryClient();
   const online = useIsOnline();
   const query = text.trim();
-  const found = useInfiniteQuery(
-    projectQuery(id, ['people', group, query], {
-      watches: [{ topic: 'people' }],
-      keep: !query,
-      fleeting: Boolean(query),
-      queryFn: ({ pageParam: after }) =>
-        api.rpc('search_people', { project_id: id, query, group, after, limit: pageSize(after) }),
-      initialPageParam: '',
-      getNextPageParam: (page, _, after) => (page.length === pageSize(after) ? page.at(-1).sort_name : undefined),
-      placeholderData: keepPreviousData,
-      select: joinPages,
-    }),
-  );
+  const found = useInfiniteQuery({
+    ...peopleQuery(id, group, query),
+    placeholderData: keepPreviousData,
+    select: joinPages,
+  });
+  const isAnswered = found.data && !found.isPlaceholderData;
   // On a dead link the call takes half a minute to fail, so being offline is reason enough.
-  if ((found.data && !found.isPlaceholderData) || (online && !found.errorUpdateCount)) return found;
+  if (online ? isAnswered || !found.errorUpdateCount : isAnswered && !found.hasNextPage) return found;
 
   const held = heldPeople(queryClient, id).filter((person) => IN_GROUP[group](person) && matches(person, query));
-  return held.length ? { ...found, data: held } : found;
+  return held.length ? { ...found, data: held, hasNextPage: false } : found;
 }
 
 export const joinPages = (data) => data.pages.flat();

@@ -40,6 +40,13 @@ test('someone far down the team can be found offline', async ({ site, open }) =>
   await untilStored(page, 'Zoe Zylstra');
   await loseSignal(page);
   await page.goto(site.path('team'));
+  await expect(async () => {
+    await page
+      .getByRole('button', { name: /, Trade \d+$/ })
+      .last()
+      .scrollIntoViewIfNeeded();
+    await expect(shownText(page, 'Zoe Zylstra')).toBeVisible({ timeout: 300 });
+  }).toPass({ timeout: 30_000 });
   await field(page, 'Name, company or e-mail').fill('zylstra');
   await expect(shownText(page, 'Zoe Zylstra')).toBeVisible();
 });

@@ -105,3 +105,31 @@ test('an admin archives a project, which all then see as read-only, and brings i
   await press(admin, 'Bring this project back');
   await expect(button(member, 'Book')).toBeEnabled();
 });
+
+test('once Team is closed, a change to people reads its first page and none that were scrolled to', async ({
+  site,
+  open,
+}) => {
+  await seedMembers(site, 60);
+  const page = await open(site.admin, site.path('team'));
+  const pagesRead = [];
+  page.on('request', (call) => {
+    if (call.method() === 'POST' && call.url().endsWith('/search_people')) pagesRead.push(call.postDataJSON().p_limit);
+  });
+  await expect(async () => {
+    await page
+      .getByRole('button', { name: /, Trade \d+$/ })
+      .last()
+      .scrollIntoViewIfNeeded();
+    expect(pagesRead).toContain(200);
+  }).toPass({ timeout: 30_000 });
+  await press(page, 'Back');
+  await expect(shownText(page, 'You are an admin here')).toBeVisible();
+
+  pagesRead.length = 0;
+  await site.addMember('Aaron Abbott');
+  await expect.poll(() => pagesRead).toContain(25);
+  await page.getByRole('link', { name: 'Team' }).click();
+  await expect(button(page, 'Aaron Abbott, Apex Mechanical')).toBeVisible();
+  expect(pagesRead).not.toContain(200);
+});
