@@ -8,6 +8,8 @@ export const BILLING_REFUSALS = {
   receipt_ended: 'That subscription has ended. Upgrade to start a new one.',
   receipt_taken: 'That subscription belongs to another Gateboard account. Sign in with the address that bought it.',
   owner_only: 'Only the owner of this project can do that.',
+  delete_unanswered:
+    'No answer came, so the project may not be deleted. Check your signal, and try again if it is still listed.',
   owns_projects: 'Hand over or delete each project that you own first.',
   receiver_not_admin: 'A project can go only to another of its admins.',
   receiver_expired:

@@ -1,4 +1,5 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
+import { Refusal, Unreachable } from '#rules/failures';
 import { toast } from '@/components/Prompts';
 import { usePersonMutation } from '@/features/projects/queries';
 import { personQuery, projectKey } from '@/store/queries';
@@ -31,10 +32,25 @@ export function useHandOver(project) {
   });
 }
 
+const DELETE_TRIES = 3;
+
+/** A deletion carries on after its call is given up. The next call waits for it, and then finds no project. */
+async function deleteProject(id) {
+  for (let tries = 0; tries < DELETE_TRIES; tries += 1) {
+    try {
+      return await api.rpc('delete_project', { project_id: id });
+    } catch (failure) {
+      if (failure.key === 'not_member') return;
+      if (!(failure instanceof Unreachable)) throw failure;
+    }
+  }
+  throw new Refusal(408, 'delete_unanswered');
+}
+
 export function useDeleteProject(project) {
   const { queryClient } = useUserScope();
   return usePersonMutation(async () => {
-    await api.rpc('delete_project', { project_id: project.id });
+    await deleteProject(project.id);
     queryClient.removeQueries({ queryKey: projectKey(project.id) });
     toast(`${project.name} is deleted.`);
   });

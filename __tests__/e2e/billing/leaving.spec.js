@@ -1,6 +1,7 @@
 import { endTrial, setTrialHours } from '../../../dev/stack/plans.js';
 import { runSchedule } from '../../../dev/stack/scheduledRun.js';
 import { newProject } from '../../../dev/stack/sites.js';
+import { loseSignal } from '../../../dev/testing/signal.js';
 import { expect, test } from '../fixtures.js';
 import { button, dialog, field, press, shownText } from '../steps.js';
 
@@ -41,4 +42,36 @@ test('an owner hands one project over, exports and deletes another, and deletes 
 
   const board = await open(heir, site.path(`requests/${request.id}`));
   await expect(shownText(board, 'Former member').first()).toBeVisible();
+});
+
+async function openDeletion(page) {
+  await page.goto('/delete-account');
+  await press(page, 'Delete Riverside Tower');
+  await field(page, 'Type DELETE to confirm').fill('delete');
+}
+
+test('a deletion that outlasts its call ends by saying that the project is deleted', async ({ site, open }) => {
+  const page = await open(site.admin);
+  await page.clock.install();
+  await openDeletion(page);
+  const deleted = new Promise((resolve) => {
+    page.route('**/delete_project', (route) => resolve(route.fetch()), { times: 1 });
+  });
+  await press(page, 'Delete project');
+  await deleted;
+  await page.clock.fastForward(15_000);
+  await expect(shownText(page, 'Riverside Tower is deleted.')).toBeVisible();
+  await expect(button(page, 'Delete my account')).toBeEnabled();
+});
+
+test('a deletion that gets no answer says that it is not known, and can be tried again', async ({ site, open }) => {
+  const page = await open(site.admin);
+  await openDeletion(page);
+  const regainSignal = await loseSignal(page);
+  await press(page, 'Delete project');
+  await expect(shownText(page, 'the project may not be deleted')).toBeVisible();
+  await regainSignal();
+  await press(page, 'Delete project');
+  await expect(shownText(page, 'Riverside Tower is deleted.')).toBeVisible();
+  expect(await site.admin.rpc('list_projects')).toEqual([]);
 });
