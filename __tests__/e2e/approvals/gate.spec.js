@@ -1,5 +1,6 @@
 import { MINUTE, msOf } from '#rules/time';
 import { arrive, reread } from '../../../dev/stack/moves.js';
+import { close } from '../../../dev/stack/planning.js';
 import { complete, decide } from '../../../dev/stack/sites.js';
 import { loseSignal } from '../../../dev/testing/signal.js';
 import { expect, test } from '../fixtures.js';
@@ -72,4 +73,39 @@ test('an admin closes what nobody did, choosing its start, and corrects times wi
   await press(page, 'It has not arrived');
   await press(page, 'Arrived');
   await expect(dialog(page)).toContainText('is booked for another time');
+});
+
+test('an escort marks a late truck as arrived, and it stays in view to be completed', async ({ site, open }) => {
+  const escorted = (fields) => site.book({ escort_id: site.member.id, ...fields }, site.admin);
+  await site.approve(await escorted({ title: 'Rebar', ...startingIn(-30) }));
+  await site.approve(await escorted({ title: 'Glass', ...startingIn(600) }));
+  await escorted({ title: 'Undecided' });
+  const page = await open(site.member, site.path('approvals'));
+  await expect(cards(page)).toHaveText([/Late.*Rebar/, /Glass/]);
+  await show(page, 'Waiting 1');
+  await press(card(page, 'Rebar'), 'Arrived');
+  await expect(cards(page)).toHaveText([/Arrived.*Rebar.*Complete/, /Undecided/]);
+});
+
+test('wind shows on the lists of the foreman and the operator, and goes when the pick is moved', async ({
+  site,
+  open,
+}) => {
+  const operator = await site.addMember('Otto Reyes');
+  const fields = { operator_of: [site.crane] };
+  await site.admin.rpc('update_member', { project_id: site.project.id, user_id: operator.id, fields });
+  await site.approve(await site.book({ type: 'crane', title: 'Joists', equipment_ids: [site.crane] }));
+  const [foreman, cab] = await Promise.all([site.member, operator].map((who) => open(who, site.path('approvals'))));
+  await close(site.admin, site.project, { equipment_id: site.crane, reason: 'High wind', date: site.date });
+  for (const page of [foreman, cab]) await expect(card(page, 'Joists')).toContainText('Crane 1 is closed: High wind');
+  await expect(foreman.getByRole('link', { name: 'My requests, 1' })).toBeVisible();
+
+  await foreman.getByRole('button', { name: /^Joists,/ }).click();
+  await foreman
+    .getByRole('button', { name: /^Free:/ })
+    .first()
+    .click();
+  await press(dialog(foreman), 'Move');
+  await expect(cards(cab)).toHaveText([/Pending.*Joists/]);
+  await expect(shownText(cab, 'High wind')).toBeHidden();
 });

@@ -53,11 +53,10 @@ function summaryOf({ attention, waiting, coming }) {
 export function MyRequestsScreen() {
   const project = useProject();
   const desk = useDesk();
-  const { query, groups, dismiss, now } = useMyRequests();
+  const { query, groups, likely, closures, dismiss, now } = useMyRequests();
   const pastQuery = useMyPastRequests();
   const [chosen, setChosen] = useState(null);
-  if (!chosen && query.data) setChosen(groups.waiting.length === 0 && groups.coming.length > 0 ? 'coming' : 'waiting');
-  const shown = chosen ?? 'waiting';
+  const shown = chosen ?? likely;
   const shownQuery = shown === 'past' ? pastQuery : query;
   const listed = shown === 'past' ? pastOf(groups, pastQuery.data) : groups[shown];
 
@@ -106,6 +105,7 @@ export function MyRequestsScreen() {
                   {...cardFor(item)}
                   place={index}
                   now={now}
+                  closures={closures}
                   desk={desk}
                   onDismiss={groups.attention.includes(item) ? dismiss : undefined}
                 />
