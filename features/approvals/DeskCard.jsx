@@ -15,8 +15,11 @@ import { dotted, formatAmount, formatSpan } from '@/utils/format';
 import { ActionRow } from './ActionRow';
 import { useHasSettled } from './useHasSettled';
 
-/** A request in a list, with the buttons that deal with it there. A `mark` stands in place of its status. */
-export function DeskCard({ request, place, mark, desk, onOpen, isOpen, children, ...buttons }) {
+/**
+ * A request in a list, with the buttons that deal with it there. A `mark` stands in place of its status, and
+ * `from` in place of a company that it lacks.
+ */
+export function DeskCard({ request, place, mark, from, desk, onOpen, isOpen, children, ...buttons }) {
   const { time_zone, units } = useProject();
   const site = useSite();
   const unread = useUnreadCounts()[request.id];
@@ -26,7 +29,7 @@ export function DeskCard({ request, place, mark, desk, onOpen, isOpen, children,
   const amount = (value, measure) => value && formatAmount(value, measure, units).replace(' ', '\u00a0');
   const facts = dotted(
     numberOf(request),
-    request.company,
+    request.company || from,
     ...resourcesOf(request).map(site.nameOf),
     amount(request.load_kg, 'weight'),
     amount(request.volume_m3, 'volume'),

@@ -115,3 +115,11 @@ test('Save and approve asks about a conflict, and books once though its answer i
     { title: 'Studs and track', status: 'approved' },
   ]);
 });
+
+test('the queue marks a night pour, and names whoever booked with no company', async ({ site, open }) => {
+  await site.book({ type: 'concrete', title: 'Night pour', start: '22:00', end: '03:00' });
+  await site.book({ title: 'Pipe', company: 'Apex Mechanical' });
+  const page = await open(site.admin, site.path('approvals'));
+  await expect(card(page, 'Night pour')).toContainText(/Sam Keller.*Outside work hours/);
+  await expect(card(page, 'Pipe')).not.toContainText(/Sam Keller|Outside work hours/);
+});

@@ -1,5 +1,9 @@
 import { formerValues } from '#rules/request';
+import { isInWorkHours } from '#rules/span';
 import { minutesBetween } from '#rules/time';
+import { Banner } from '@/components/Banner';
+import { useMember } from '@/features/team/people';
+import { useProject } from '@/store/project';
 import { formatMinutes } from '@/utils/format';
 import { CancelAsk } from '../CancelAsk';
 import { DeskCard } from '../DeskCard';
@@ -30,10 +34,12 @@ function Changes({ request, former, lastDecision }) {
 
 export function QueueCard({ entry, former, now, ...card }) {
   const { request, conflicts } = entry;
+  const project = useProject();
+  const from = useMember(request.company ? null : request.created_by)?.display_name;
   const mark = urgencyOf(request, now);
   if (request.cancel_asked_at || request.status !== 'pending') {
     return (
-      <DeskCard {...card} mark={mark} actions={request.cancel_asked_at ? ['drop_cancel', 'void'] : []}>
+      <DeskCard {...card} mark={mark} from={from} actions={request.cancel_asked_at ? ['drop_cancel', 'void'] : []}>
         <CancelAsk request={request} />
       </DeskCard>
     );
@@ -44,12 +50,14 @@ export function QueueCard({ entry, former, now, ...card }) {
     <DeskCard
       {...card}
       mark={mark}
+      from={from}
       actions={['reject', 'approve']}
       review={review}
       looks={needsReview(review) ? REVIEW : undefined}
     >
       <Changes request={request} former={former} lastDecision={entry.last_decision} />
       <ConflictLine request={request} conflicts={conflicts} count={entry.conflict_count} />
+      {!isInWorkHours(request, project) && <Banner icon="moon-outline" text="Outside work hours" />}
     </DeskCard>
   );
 }
