@@ -31,7 +31,7 @@ function Step({ number, label, text, done, isNext, onPress }) {
       </View>
       <View className="flex-1">
         <Text weight="semibold">{label}</Text>
-        <Text size="small" tone="textSoft">
+        <Text size="small" tone="textSoft" numberOfLines={3}>
           {text}
         </Text>
       </View>
@@ -48,7 +48,11 @@ export function FirstSteps() {
   const [adding, setAdding] = useState(null);
   if (!progress || progress.booked || isReadOnly(project)) return null;
 
-  const addTo = (list) => ({ done: site[list].length > 0, onPress: () => setAdding(list) });
+  function addTo(list) {
+    const names = site[list].map((item) => item.name);
+    const done = names.length > 0;
+    return { done, ...(done && { text: `${names.join(', ')}. Tap to add more.` }), onPress: () => setAdding(list) };
+  }
   const open = (screen) => () => router.push(projectPath(project.id, screen));
   const steps = [
     { label: 'Add a gate', text: 'Where trucks come in', ...addTo('gates') },

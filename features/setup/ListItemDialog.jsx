@@ -7,12 +7,14 @@ import { Banner, FailureBanner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Dialog } from '@/components/Dialog';
 import { Field } from '@/components/form/Field';
+import { fillIn } from '@/components/form/fillIn';
 import { SelectField } from '@/components/form/SelectField';
 import { TextField } from '@/components/form/TextField';
 import { closeUnlessTyped } from '@/components/form/useLeaveGuard';
 import { useSubmit } from '@/components/form/useSubmit';
 import { ask, toast } from '@/components/Prompts';
 import { EQUIPMENT_KIND_LABELS, optionsOf } from '@/constants/labels';
+import { kindNamedBy } from './equipmentKind';
 import { LIST_WORDS } from './listWords';
 import { useRemoveListItem, useSaveListItem } from './queries';
 
@@ -24,6 +26,7 @@ export function ListItemDialog({ list, item, onClose }) {
     resolver: zodResolver(listItemSchemas[list]),
     defaultValues: { name: item?.name ?? '', kind: item?.kind ?? 'crane', code: item?.code ?? '' },
   });
+  const [isKindChosen, setKindChosen] = useState(Boolean(item));
   const saving = useSaveListItem(list);
   const removing = useRemoveListItem(list);
   const retired = item?.active === false;
@@ -33,6 +36,11 @@ export function ListItemDialog({ list, item, onClose }) {
     await saving.mutateAsync({ id, ...fields });
     onClose();
   });
+
+  function suggestKind(name) {
+    if (list === 'equipment' && !isKindChosen)
+      fillIn(form, { kind: kindNamedBy(name) ?? form.formState.defaultValues.kind });
+  }
 
   async function remove() {
     const text = item.used
@@ -67,10 +75,18 @@ export function ListItemDialog({ list, item, onClose }) {
         label="Name"
         placeholder={words.example}
         autoFocus={!item}
+        onChanged={suggestKind}
         onSubmitEditing={submit}
       />
       {list === 'equipment' && (
-        <Field as={SelectField} form={form} name="kind" label="Type" options={optionsOf(EQUIPMENT_KIND_LABELS)} />
+        <Field
+          as={SelectField}
+          form={form}
+          name="kind"
+          label="Type"
+          options={optionsOf(EQUIPMENT_KIND_LABELS)}
+          onChanged={() => setKindChosen(true)}
+        />
       )}
       {list === 'features' && (
         <Field

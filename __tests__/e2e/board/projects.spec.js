@@ -60,3 +60,27 @@ test('a link that is not for this person says so', async ({ site, open }) => {
   await member.goto(site.path('requests/142'));
   await expect(shownText(member, 'There is no such booking')).toBeVisible();
 });
+
+test("the first steps name what was added, and equipment's type follows its name until one is chosen", async ({
+  site,
+  open,
+}) => {
+  const page = await open(site.admin, site.path('site-setup'));
+  await press(page, 'Add equipment, done');
+  await field(page, 'Name').fill('Boom pump');
+  await expect(dialog(page).getByRole('combobox')).toHaveValue('pump');
+  await press(dialog(page), 'Save');
+  await expect(button(page, 'Add equipment, done')).toContainText('Boom pump');
+
+  await press(page, 'Add equipment, done');
+  await dialog(page).getByRole('combobox').selectOption('other');
+  await field(page, 'Name').fill('Pump washout');
+  await press(dialog(page), 'Save');
+  await expect(button(page, 'Add equipment, done')).toContainText('Pump washout');
+  expect(
+    await site.admin.run((db) => db.from('equipment').select('name, kind').ilike('name', '%pump%').order('name')),
+  ).toEqual([
+    { name: 'Boom pump', kind: 'pump' },
+    { name: 'Pump washout', kind: 'other' },
+  ]);
+});
