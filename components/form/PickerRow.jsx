@@ -4,8 +4,11 @@ import { EmptyState } from '../EmptyState';
 import { Row } from '../Row';
 import { PickerSheet } from './PickerSheet';
 
+const MOST_WITHOUT_SEARCH = 6;
+
 function SearchedSheet({ options, icon, emptyText, ...sheet }) {
   const [search, setSearch] = useState('');
+  const [short] = useState(options.length <= MOST_WITHOUT_SEARCH);
   const wanted = folded(search.trim());
   const found = options.filter(({ label, detail = '', keywords = '' }) =>
     folded(`${label} ${detail} ${keywords}`).includes(wanted),
@@ -15,7 +18,7 @@ function SearchedSheet({ options, icon, emptyText, ...sheet }) {
   ) : (
     <EmptyState icon={icon} title="Nothing to choose yet" text={emptyText} />
   );
-  return <PickerSheet {...sheet} options={found} search={search} onSearch={setSearch} empty={empty} />;
+  return <PickerSheet {...sheet} short={short} options={found} search={search} onSearch={setSearch} empty={empty} />;
 }
 
 /** A row that opens a PickerSheet over a list held on the device. Options may add `keywords` to be found by. */

@@ -34,6 +34,7 @@ function Option({ option, chosen, multiple, onPress }) {
 /**
  * A full sheet with search. The caller does the searching; `options` are `{ value, label, detail?, leading? }`.
  * With `multiple`, `value` is a list and the sheet stays open until Done. `none` labels a choice of null.
+ * A `short` one has no search and is only as high as its options, which keeps them under the thumb.
  */
 export function PickerSheet(props) {
   const {
@@ -43,6 +44,7 @@ export function PickerSheet(props) {
     onChange,
     onClose,
     multiple,
+    short,
     none,
     search,
     onSearch,
@@ -61,20 +63,34 @@ export function PickerSheet(props) {
     }
   }
 
+  const listed = none && !search && options.length ? [{ value: null, label: none }, ...options] : options;
+  const keyOf = (option) => String(option.value);
+  const optionFor = (option) => (
+    <Option
+      key={keyOf(option)}
+      option={option}
+      chosen={isChosen(option)}
+      multiple={multiple}
+      onPress={() => choose(option)}
+    />
+  );
+  const frame = { title, onClose, footer: multiple && <Button main label="Done" onPress={onClose} /> };
+
+  if (short) {
+    return <Dialog {...frame}>{listed.length ? <View className="-mx-4">{listed.map(optionFor)}</View> : empty}</Dialog>;
+  }
   return (
-    <Dialog tall title={title} onClose={onClose} footer={multiple && <Button main label="Done" onPress={onClose} />}>
+    <Dialog tall {...frame}>
       <SearchField label={searchLabel} value={search} onChange={onSearch} className="mx-4 mb-2 mt-1" />
       <FlatList
-        data={none && !search && options.length ? [{ value: null, label: none }, ...options] : options}
+        data={listed}
         extraData={value}
-        keyExtractor={(option) => String(option.value)}
+        keyExtractor={keyOf}
         keyboardShouldPersistTaps="handled"
         initialNumToRender={14}
         onEndReached={onEndReached}
         ListEmptyComponent={empty}
-        renderItem={({ item }) => (
-          <Option option={item} chosen={isChosen(item)} multiple={multiple} onPress={() => choose(item)} />
-        )}
+        renderItem={({ item }) => optionFor(item)}
       />
     </Dialog>
   );

@@ -18,3 +18,5 @@ export function choicesFrom(list, chosenIds = []) {
     .filter((item) => item.active || chosenIds.includes(item.id))
     .map((item) => ({ value: item.id, label: labelOf(item) }));
 }
+
+export const cranesOf = (site) => site.equipment.filter((item) => item.active && item.kind === 'crane');

@@ -19,7 +19,8 @@ test('acceptance 3: an overlapping pick is warned of by name, and saved as pendi
   const page = await open(site.member, site.path(`requests/new?date=${site.date}`));
   const warning = shownText(page, 'Conflict: Crane 1 is already booked');
 
-  await fillRequest(page, { type: 'Crane pick', Title: 'Rebar', Start: '10:30', End: '11:30', equipment: ['Crane 1'] });
+  await fillRequest(page, { type: 'Crane pick', Title: 'Rebar', Start: '10:30', End: '11:30' });
+  await expect(button(page, 'Equipment: Crane 1')).toBeVisible();
   await expect(warning).toBeVisible();
   await expect(shownText(page, '#1 Rooftop unit')).toBeVisible();
   await fillRequest(page, { Start: '11:00' });
@@ -71,4 +72,47 @@ test('a form with something typed asks before it closes', async ({ site, open })
   await press(page, 'Save changes');
   await expect(shownText(page, /changed the title from Drywall, level 4 to Studs/)).toBeVisible();
   await expect(button(page, 'Approve')).toBeHidden();
+});
+
+test("a pick takes the site's only crane, and says so when it has none", async ({ site, open }) => {
+  const page = await open(site.member, site.path('requests/new'));
+  await fillRequest(page, { type: 'Crane pick' });
+  await expect(button(page, 'Equipment: Crane 1')).toBeVisible();
+  await fillRequest(page, { type: 'Delivery' });
+  await expect(button(page, 'Equipment: Choose')).toBeVisible();
+
+  await site.add('equipment', { name: 'Crane 2', kind: 'crane' });
+  await press(page, 'Equipment: Choose');
+  await expect(dialog(page).getByRole('checkbox')).toHaveCount(3);
+  await press(dialog(page), 'Done');
+  await fillRequest(page, { type: 'Crane pick' });
+  await expect(shownText(page, 'No crane is chosen')).toBeVisible();
+  await fillRequest(page, { equipment: ['Crane 2'] });
+  await expect(shownText(page, 'No crane is chosen')).toBeHidden();
+  await fillRequest(page, { type: 'Delivery' });
+  await expect(button(page, 'Equipment: Crane 2')).toBeVisible();
+});
+
+test('someone with no company of their own types it once, and then taps it', async ({ site, open }) => {
+  const page = await open(await site.addMember('Fred Alvarez', { company: null }), site.path('requests/new'));
+  await fillRequest(page, { Title: 'Beams', Company: 'Alvarez Steel' });
+  await press(page, 'Send for approval');
+  await press(page, 'Book');
+  await page.getByLabel('Recent company: Alvarez Steel').click();
+  await expect(field(page, 'Company')).toHaveValue('Alvarez Steel');
+});
+
+test('a few gates are offered under the thumb, and many with a search', async ({ site, open }) => {
+  const page = await open(site.member, site.path('requests/new'));
+  await press(page, 'Gate: Choose');
+  const { y } = await dialog(page).getByRole('radio', { name: 'Gate A' }).boundingBox();
+  expect(y).toBeGreaterThan(page.viewportSize().height / 2);
+  await expect(dialog(page).getByRole('searchbox')).toBeHidden();
+
+  await Promise.all([...'CDEFG'].map((letter) => site.add('gates', { name: `Gate ${letter}` })));
+  await expect(dialog(page).getByRole('radio')).toHaveCount(8);
+  await press(dialog(page), 'Close');
+  await press(page, 'Gate: Choose');
+  await dialog(page).getByRole('searchbox').fill('gate f');
+  await expect(dialog(page).getByRole('radio')).toHaveText([/Gate F/]);
 });

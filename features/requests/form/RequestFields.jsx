@@ -11,16 +11,18 @@ import { ListRow } from './ListRow';
 import { RecentText } from './RecentText';
 import { SlotFields } from './SlotFields';
 import { TypeChoice } from './TypeChoice';
+import { useOnlyCrane } from './useOnlyCrane';
 
 const TITLE_EXAMPLES = { delivery: 'Drywall, level 4', crane: 'Rooftop unit 2', concrete: 'Level 9 deck pour' };
 
 export function RequestFields({ form, original, units, likelyDates }) {
   const type = useWatch({ control: form.control, name: 'type' });
+  const takeOnlyCrane = useOnlyCrane(form);
   const row = (name) => ({ form, name, label: REQUEST_FIELD_LABELS[name], icon: REQUEST_FIELD_ICONS[name] });
 
   return (
     <>
-      <Field as={TypeChoice} form={form} name="type" />
+      <Field as={TypeChoice} form={form} name="type" onChanged={original ? undefined : takeOnlyCrane} />
       <Field
         as={TextField}
         form={form}
@@ -46,6 +48,7 @@ export function RequestFields({ form, original, units, likelyDates }) {
         </>
       )}
       <Field as={CompanyField} row {...row('company')} />
+      <RecentText form={form} name="company" />
       <EscortRow form={form} original={original} />
       <ListRow form={form} name="feature_id" original={original} none="None" />
       <Field

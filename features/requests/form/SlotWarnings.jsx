@@ -7,6 +7,7 @@ import { Banner } from '@/components/Banner';
 import { fillIn } from '@/components/form/fillIn';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
+import { cranesOf, useSite } from '@/features/setup/site';
 import { useProject } from '@/store/project';
 import { formatTimeRange } from '@/utils/format';
 import { ConflictNotice } from '../ConflictNotice';
@@ -34,6 +35,19 @@ function DraftConflicts({ draft, onPick }) {
   );
 }
 
+function NoCrane({ form }) {
+  const [type, equipment_ids] = useWatch({ control: form.control, name: ['type', 'equipment_ids'] });
+  const hasCranes = cranesOf(useSite()).length > 0;
+  if (type !== 'crane' || equipment_ids.length > 0 || !hasCranes) return null;
+  return (
+    <Banner
+      title="No crane is chosen"
+      text="Choose one under Equipment to hold it and tell its operator."
+      className={SPACED}
+    />
+  );
+}
+
 /** The slot that the form holds now, or null while its times make none. A repeat may not book the form's own date. */
 function useTypedSlot(form, original) {
   const zone = useProject().time_zone;
@@ -58,6 +72,7 @@ export function SlotWarnings({ form, original }) {
   const hours = formatTimeRange(project.work_start, project.work_end);
   return (
     <>
+      <NoCrane form={form} />
       {slot.isBooked && <DraftConflicts draft={slot} onPick={take} />}
       {!isInWorkHours(slot, project) && (
         <Banner

@@ -1,5 +1,5 @@
 const MOST_KEPT = 5;
-const FIELDS = ['title', 'gate_id', 'equipment_ids', 'feature_id', 'escort_id', 'mix_design'];
+const FIELDS = ['title', 'gate_id', 'equipment_ids', 'feature_id', 'company', 'escort_id', 'mix_design'];
 
 /** A pour's title is no use to a delivery, so titles are kept for each type. */
 export const recentKey = (field, type) => (field === 'title' ? `title.${type}` : field);
