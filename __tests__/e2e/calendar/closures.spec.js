@@ -1,5 +1,5 @@
-import { addDays } from '#rules/time';
-import { requestsOf } from '../../../dev/stack/planning.js';
+import { addDays, minutesBetween } from '#rules/time';
+import { close, requestsOf } from '../../../dev/stack/planning.js';
 import { expect, test } from '../fixtures.js';
 import { block, button, choose, dialog, field, press, shownText } from '../steps.js';
 
@@ -36,4 +36,19 @@ test('an admin closes the crane, a member sees what it hits, and reopening clear
   await expect(shownText(admin, 'Reopened early')).toBeVisible();
   await expect(shownText(member, 'Conflict: Crane 1 is closed')).toBeHidden();
   expect((await requestsOf(site))[0]).toMatchObject({ status: 'approved', updated_at: pick.updated_at });
+});
+
+test('an admin moves a pick out of the wind, and it stays approved', async ({ site, open }) => {
+  const pick = await site.approve(await site.book({ title: 'Rooftop unit', equipment_ids: [site.crane] }));
+  await close(site.admin, site.project, { equipment_id: site.crane, date: site.date, start: '06:00', end: '13:00' });
+  const page = await open(site.admin, site.path('closures'));
+  await block(page, 'Rooftop unit').click();
+  await page.getByRole('button', { name: /^Free: .*, 1:00/ }).click();
+  await press(dialog(page), 'Move and approve');
+  await expect(shownText(page, /^Moved to .*1:00.*, and approved/)).toBeVisible();
+  const [moved] = await requestsOf(site);
+  expect(moved.status).toBe('approved');
+  expect(minutesBetween(pick.starts_at, moved.starts_at)).toBe(4 * 60);
+  await press(page, 'Back');
+  await expect(shownText(page, 'It hits no bookings')).toBeVisible();
 });
