@@ -1,5 +1,6 @@
 import { HOUR, MINUTE, isoOf } from '#rules/time';
 import { arrive } from '../stack/moves.js';
+import { close } from '../stack/planning.js';
 import { newSite } from '../stack/sites.js';
 import { waitFor } from '../stack/waitFor.js';
 
@@ -20,7 +21,7 @@ async function reach(page, title) {
   return card;
 }
 
-/** A site whose member escorts one truck that is late and one that has come. */
+/** A site whose member escorts one truck that is late and one that has come, and whose pick is closed for wind. */
 async function busyGate() {
   const site = await newSite();
   const quarter = Date.now() - (Date.now() % (15 * MINUTE));
@@ -33,6 +34,8 @@ async function busyGate() {
   await running('Ductwork, level 5', site.gateA);
   const arrived = await running('Air handler sections', site.gateB);
   await arrive(site.member, arrived, isoOf(quarter - 22 * MINUTE));
+  await site.approve(await site.book({ type: 'crane', title: 'Joists, level 3', equipment_ids: [site.crane] }));
+  await close(site.admin, site.project, { equipment_id: site.crane, date: site.date });
   return { ...site, arrived, newcomer: await site.addMember('Jo Marsh') };
 }
 

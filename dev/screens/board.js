@@ -34,6 +34,7 @@ export default async function board({ demo, empty }) {
     { name: 'request-pending', person: admin, path: demo.path(`requests/${clash.id}`) },
     { name: 'request-done', person: foreman, path: demo.path(`requests/${done.id}`) },
     { name: 'people-picker', person: foreman, path: demo.path('requests/new'), act: press('Escort') },
+    { name: 'gate-picker', person: foreman, path: demo.path('requests/new'), act: press('Gate:') },
     { name: 'not-found', person: admin, path: '/nowhere' },
   ];
 }
