@@ -13,8 +13,44 @@ const LAYERS = [
   ['utils', 'constants'],
   ['supabase/functions'],
 ];
+const APP = LAYERS.slice(1, -1).flat();
+const ZONES = [
+  ...LAYERS.slice(1).map((target, depth) => ({ target, from: LAYERS.slice(0, depth + 1).flat() })),
+  {
+    target: [...APP, 'supabase/functions/_shared/rules'],
+    from: 'supabase/functions',
+    except: ['./_shared/rules', './_shared/api.js'],
+    message: 'The rest of the functions runs only on the server.',
+  },
+  {
+    target: './{app,features,components}/**/*.jsx',
+    from: 'utils/supabase.js',
+    message: "Screens read and write through their feature's queries.",
+  },
+];
 const SHIPPED = LAYERS.slice(1).flatMap((layer) => layer.map((folder) => `${folder}/**/*.{js,jsx}`));
 const TESTS = ['**/*.test.{js,jsx}'];
+
+// Node and Chromium have these, so no test would fail, but Hermes and React Native do not.
+const NOT_ON_PHONES = [
+  { property: 'toSorted' },
+  ...Object.entries({
+    AbortSignal: ['any', 'timeout'],
+    Array: ['fromAsync'],
+    crypto: ['getRandomValues', 'randomUUID', 'subtle'],
+    Intl: [
+      'DisplayNames',
+      'ListFormat',
+      'Locale',
+      'PluralRules',
+      'RelativeTimeFormat',
+      'Segmenter',
+      'supportedValuesOf',
+    ],
+    Map: ['groupBy'],
+    Object: ['groupBy'],
+  }).flatMap(([object, properties]) => properties.map((property) => ({ object, property }))),
+].map((use) => ({ ...use, message: 'A phone lacks it.' }));
 
 export default [
   { ignores: ['dist/', '.local/', '.expo/', 'ios/', 'android/'] },
@@ -63,22 +99,12 @@ export default [
   {
     files: SHIPPED,
     ignores: TESTS,
-    rules: {
-      'import/no-restricted-paths': [
-        'error',
-        { zones: LAYERS.slice(1).map((target, depth) => ({ target, from: LAYERS.slice(0, depth + 1).flat() })) },
-      ],
-    },
+    rules: { 'import/no-restricted-paths': ['error', { zones: ZONES }] },
   },
   {
-    files: ['{app,features,components}/**/*.jsx'],
-    ignores: TESTS,
-    rules: {
-      'no-restricted-imports': [
-        'error',
-        { name: '@/utils/supabase', message: "Screens read and write through their feature's queries." },
-      ],
-    },
+    files: [...APP, 'supabase/functions/_shared/rules'].map((folder) => `${folder}/**/*.{js,jsx}`),
+    ignores: [...TESTS, '**/*.web.{js,jsx}'],
+    rules: { 'no-restricted-properties': ['error', ...NOT_ON_PHONES] },
   },
   { files: ['**/*.web.{js,jsx}'], languageOptions: { globals: globals.browser } },
   { files: ['public/*.js'], languageOptions: { globals: globals.serviceworker } },
