@@ -4,6 +4,14 @@ const CAMERA = {
   cameraPermission: 'Gateboard takes photos of loads, laydown areas and tickets for a booking.',
   microphonePermission: false,
 };
+// The template and the libraries ask for these, for things that the app does not do.
+const UNUSED_PERMISSIONS = [
+  'SYSTEM_ALERT_WINDOW',
+  'READ_EXTERNAL_STORAGE',
+  'WRITE_EXTERNAL_STORAGE',
+  'ACCESS_WIFI_STATE',
+  'RECEIVE_BOOT_COMPLETED',
+];
 
 export default {
   name: 'Gateboard',
@@ -23,9 +31,7 @@ export default {
     googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
     // A backup would carry one person's queue and cache to another phone.
     allowBackup: false,
-    blockedPermissions: ['SYSTEM_ALERT_WINDOW', 'READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE'].map(
-      (name) => `android.permission.${name}`,
-    ),
+    blockedPermissions: UNUSED_PERMISSIONS.map((name) => `android.permission.${name}`),
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
