@@ -1,5 +1,5 @@
 import { useEffect, useId } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { FLOATING_SHADOW } from '@/constants/theme';
@@ -9,6 +9,7 @@ import { Text } from './Text';
 import { ThemeScope } from './theme';
 
 const CLEAR_OF_MAIN_BUTTON = 148;
+const MODAL_GONE_MS = 100;
 
 const usePrompts = create(() => ({ hosts: [], question: null, notice: null }));
 let noticeTimer;
@@ -19,7 +20,9 @@ export function ask({ title, text, confirm, cancel = 'Cancel', danger = false })
   return new Promise((resolve) => {
     function answer(yes) {
       usePrompts.setState({ question: null });
-      resolve(yes);
+      // An answer often closes the dialog under the question, and iOS freezes if two modals go in the same frame.
+      if (Platform.OS === 'ios') setTimeout(() => resolve(yes), MODAL_GONE_MS);
+      else resolve(yes);
     }
     usePrompts.setState({ question: { title, text, confirm, cancel, danger, answer } });
   });

@@ -17,7 +17,8 @@ export function SelectField({ label, options, value, onChange, hint, error }) {
       </Text>
       <View className="overflow-hidden rounded-md border border-fieldBorder bg-field pr-2">
         <Picker
-          aria-label={label}
+          // On a phone the picker drops aria-label.
+          accessibilityLabel={label}
           selectedValue={value}
           onValueChange={(chosen) => onChange(chosen)}
           dropdownIconColor={colors.text}

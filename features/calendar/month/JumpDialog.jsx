@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { isDate } from '#rules/time';
 import { Button, IconButton } from '@/components/Button';
 import { Dialog } from '@/components/Dialog';
@@ -35,7 +36,10 @@ export function JumpDialog({ date: shown, today, onDate, onClose }) {
       <View className="-mx-4">
         {/* As tall as six weeks, so that the arrows stay under the thumb from month to month. */}
         <View className="min-h-[316px] border-b border-line">
-          <MonthGrid date={date} today={today} onDate={jump} onTurn={setTyped} />
+          {/* A dialog is a window of its own on Android, where a swipe needs its own gesture root. */}
+          <GestureHandlerRootView style={{ flexGrow: 1 }}>
+            <MonthGrid date={date} today={today} onDate={jump} onTurn={setTyped} />
+          </GestureHandlerRootView>
         </View>
         <DateRow label="Date" value={typed} onChange={setTyped} />
       </View>
