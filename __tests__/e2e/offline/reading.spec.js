@@ -83,3 +83,18 @@ test('the web app itself loads with no network at all', async ({ site, open }) =
   await page.reload();
   await expect(block(page, 'Rebar')).toBeVisible();
 });
+
+test('a month whose code could not be fetched appears by itself when the signal is back', async ({ site, open }) => {
+  const page = await open(site.member);
+  const monthCode = (url) => /\/_expo\/.*\/(?!entry|__)[^/]*\.js$/.test(url.pathname);
+  await page.route(monthCode, (route) => route.abort());
+  await page.goto(site.path(`calendar?view=month&date=${site.date}`));
+  await expect(shownText(page, 'Not on this device yet')).toBeVisible();
+
+  await page.context().setOffline(true);
+  await expect(page.getByRole('button', { name: /^Offline/ })).toBeVisible();
+  await page.unroute(monthCode);
+  await page.context().setOffline(false);
+  await expect(shownText(page, 'Not on this device yet')).toBeHidden();
+  await expect(page.getByRole('button', { name: /nothing booked/i }).nth(27)).toBeVisible();
+});
