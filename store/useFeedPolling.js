@@ -4,8 +4,8 @@ import { MINUTE } from '#rules/time';
 import { onReconnect } from '@/utils/connection';
 import { useUserScope } from './UserScope';
 
-export const POLL_MS = 3000;
-export const IDLE_POLL_MS = 15_000;
+const POLL_MS = 3000;
+const IDLE_POLL_MS = 15_000;
 const IDLE_AFTER_MS = 5 * MINUTE;
 
 let lastTouch = Date.now();

@@ -15,7 +15,7 @@ import { RequestsBehind } from './RequestsBehind';
  * What both reports share: the header, the period, the states, and the list behind a bar. Its child is called with
  * the query's data and `openBar({ name, filter })`. `empty` is what to say in its place when nothing counts.
  */
-export function ReportFrame({ title, actions, tabs, query, empty, children }) {
+export function ReportFrame({ title, tabs, query, empty, children }) {
   const project = useProject();
   const { range, setPeriod } = usePeriod();
   const [bar, setBar] = useState(null);
@@ -26,12 +26,7 @@ export function ReportFrame({ title, actions, tabs, query, empty, children }) {
     </EmptyState>
   );
   return (
-    <SectionScreen
-      title={title}
-      subtitle={formatRange(range)}
-      actions={actions}
-      backTo={projectPath(project.id, 'more')}
-    >
+    <SectionScreen title={title} subtitle={formatRange(range)} backTo={projectPath(project.id, 'more')}>
       <ScrollView contentContainerClassName="grow">
         {tabs}
         <PeriodChips />
