@@ -1,7 +1,7 @@
 import { clearExports } from '@/utils/exportFiles';
 import { seenPhotos } from '@/utils/photoFiles';
 
-/** Deletes the photos and exports that this device has downloaded, never unsent ones. A failure stops nothing else. */
+/** Deletes the photos that were seen and the files that were shared, never unsent photos. A failure stops nothing else. */
 export const forgetDownloads = () =>
   Promise.all(
     [seenPhotos.clear, clearExports].map((clear) =>

@@ -1,12 +1,12 @@
 import { toSite } from '#rules/time';
 import { palettes } from '@/constants/theme';
+import { safeName } from './fileNames';
 import { formatDate, formatTime, zoneCity } from './format';
 import { html } from './html';
 
 const { brand, card, text, textSoft, line } = palettes.light;
 
-/** A whole page to print: `body`, made with the html tag, under a heading that says which site it is and when it was made. */
-export function paperOf(project, title, body) {
+function pageOf(project, title, body) {
   const made = toSite(Date.now(), project.time_zone);
   return String(
     html`<!doctype html>
@@ -62,3 +62,12 @@ export function paperOf(project, title, body) {
       ${body}`,
   );
 }
+
+/**
+ * Something to print: the `name` of its file, and its `page`. That is `body`, made with the html tag, under a heading
+ * that says which site it is and when it was made.
+ */
+export const paperOf = (project, title, body) => ({
+  name: [project.name, title].map(safeName).filter(Boolean).join(' - '),
+  page: pageOf(project, title, body),
+});

@@ -1,10 +1,8 @@
-import { File, Paths } from 'expo-file-system';
-import { shareAsync } from 'expo-sharing';
+import { newSharedFile, openShareSheet } from './sharedFiles';
 
 /** Writes text or bytes to a file, and opens the share sheet for it. */
 export async function shareFile({ name, mimeType, content }) {
-  const file = new File(Paths.cache, name);
-  file.create({ overwrite: true });
+  const file = newSharedFile(name);
   file.write(content);
-  await shareAsync(file.uri, { mimeType });
+  await openShareSheet(file, mimeType);
 }

@@ -1,33 +1,11 @@
 import { printAsync, printToFileAsync } from 'expo-print';
-import { shareAsync } from 'expo-sharing';
 import { seedHistory } from '@/dev/stack/history';
 import { newPerson } from '@/dev/stack/people';
 import { endTrial } from '@/dev/stack/plans';
 import { newProject, newSite } from '@/dev/stack/sites';
 import { billing as testStore } from '@/dev/stand-ins/gateways/billing';
-import { openApp, pickClock, screen, tap, type } from '@/dev/testing/phone';
+import { openApp, pickClock, screen, sharedBy, tap, type } from '@/dev/testing/phone';
 import { billing } from '@/gateways/billing';
-
-const mockFiles = {};
-
-jest.mock('expo-print', () => ({
-  printAsync: jest.fn(),
-  printToFileAsync: jest.fn(async () => ({ uri: 'cache/report.pdf' })),
-}));
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-jest.mock('expo-file-system', () => ({
-  ...jest.requireActual('expo-file-system'),
-  Paths: { cache: 'cache' },
-  File: class {
-    constructor(...parts) {
-      this.uri = parts.join('/');
-    }
-    create() {}
-    write(content) {
-      mockFiles[this.uri] = content;
-    }
-  },
-}));
 
 test('an admin reads each report for chosen dates, and shares a table', async () => {
   const site = await newSite();
@@ -42,11 +20,11 @@ test('an admin reads each report for chosen dates, and shares a table', async ()
 
   await tap('Charts', 'tab');
   await tap('Equipment', 'tab');
-  await tap('Share as CSV: Bookings by equipment');
+  const table = await sharedBy('Share as CSV: Bookings by equipment');
   await tap('Production', 'tab');
   await tap(/: 1 done of 1 planned$/);
   await screen.findByText('Beams');
-  expect(mockFiles[shareAsync.mock.lastCall[0]]).toContain('"Crane 1",1,0.75,100,6.25');
+  expect(String(table.bytes)).toContain('"Crane 1",1,0.75,100,6.25');
 });
 
 test('an admin prints and shares the crane report, and opens the picks behind a bar', async () => {
@@ -55,7 +33,7 @@ test('an admin prints and shares the crane report, and opens the picks behind a 
   await openApp(site.admin, site.path('more'));
   await tap('Crane report', 'link');
   await tap('Print');
-  await tap('Share PDF');
+  expect((await sharedBy('Share PDF')).name).toMatch(/^Riverside Tower - Crane report .+\.pdf$/);
   await tap('No company: 45 min');
   await screen.findByLabelText(/^Beams, /);
   for (const print of [printAsync, printToFileAsync]) expect(print.mock.lastCall[0].html).toContain('Crane 1: 45 min');

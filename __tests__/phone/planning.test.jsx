@@ -1,17 +1,10 @@
 import { waitFor } from '@testing-library/react-native';
 import { printAsync, printToFileAsync } from 'expo-print';
-import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 import { addDays } from '#rules/time';
 import { bookSeries, requestsOf } from '@/dev/stack/planning';
 import { newSite } from '@/dev/stack/sites';
-import { openApp, pickClock, screen, tap, type } from '@/dev/testing/phone';
-
-jest.mock('expo-print', () => ({
-  printAsync: jest.fn(),
-  printToFileAsync: jest.fn(async () => ({ uri: 'cache/sheet.pdf' })),
-}));
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+import { openApp, pickClock, screen, sharedBy, tap, type } from '@/dev/testing/phone';
 
 const date = '2031-06-10';
 const untilSaved = (site, expected) =>
@@ -99,9 +92,11 @@ test('a member prints the day sheet, and shares it as a PDF', async () => {
   await tap('Calendar options');
   await tap('Day sheet');
   await tap('Print');
-  await tap('Share as PDF');
+  const { name, mimeType, bytes } = await sharedBy('Share as PDF');
 
-  await waitFor(() => expect(shareAsync).toHaveBeenCalledWith('cache/sheet.pdf', expect.anything()));
+  expect(name).toMatch(/^Riverside Tower - Day sheet Tue, .*10.*\.pdf$/);
+  expect(mimeType).toBe('application/pdf');
+  expect(String(bytes)).toContain('Drywall');
   for (const print of [printAsync, printToFileAsync]) {
     expect(print.mock.lastCall[0].html).toMatch(/Made .*#1 Drywall, level 4.*Dana Ortiz/s);
   }

@@ -4,8 +4,6 @@ import { mailedCode, newEmail, newPerson } from '@/dev/stack/people';
 import { newSite } from '@/dev/stack/sites';
 import { openApp, screen, tap, type } from '@/dev/testing/phone';
 
-jest.mock('expo-print', () => ({ printAsync: jest.fn() }));
-
 let site;
 beforeAll(async () => {
   site = await newSite();

@@ -1,9 +1,11 @@
 // Runs the whole app with its native twins, against the local stack.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { File } from 'expo-file-system';
 import { getMockContext } from 'expo-router/testing-library';
 import { ExpoRoot } from 'expo-router';
+import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import { SESSION_KEY } from '@/constants/storageKeys';
 import { useSession } from '@/store/session';
@@ -43,11 +45,24 @@ export async function type(label, text) {
   fireEvent.changeText((await screen.findAllByLabelText(label)).at(-1), text);
 }
 
+/** Taps a button, and gives the file that it puts on the share sheet. */
+export async function sharedBy(button) {
+  shareAsync.mockClear();
+  await tap(button);
+  await waitFor(() => expect(shareAsync).toHaveBeenCalled());
+  const [uri, { mimeType }] = shareAsync.mock.lastCall;
+  const file = new File(uri);
+  return { name: file.name, mimeType, bytes: Buffer.from(await file.bytes()) };
+}
+
 /** Opens a date or time row, and answers the platform's picker with 'YYYY-MM-DD' or 'HH:mm'. */
 export async function pickClock(label, value) {
   const answer = [{ type: 'set' }, new Date(value.includes(':') ? `2000-01-01T${value}Z` : `${value}T12:00Z`)];
   await tap(new RegExp(`^${label}:`));
-  if (Platform.OS === 'android') return act(() => DateTimePickerAndroid.open.mock.lastCall[0].onChange(...answer));
-  act(() => screen.UNSAFE_getByType('DateTimePicker').props.onChange(...answer));
-  await tap('Done');
+  const android = Platform.OS === 'android';
+  const picker = android
+    ? DateTimePickerAndroid.open.mock.lastCall[0]
+    : screen.UNSAFE_getByType('DateTimePicker').props;
+  act(() => void picker.onChange(...answer));
+  if (!android) await tap('Done');
 }

@@ -26,7 +26,7 @@ const sheet = (more) =>
     closures: [],
     escortNames: { luis: 'Luis Romero' },
     ...more,
-  }).replace(/\s+/g, ' ');
+  }).page.replace(/\s+/g, ' ');
 
 test('a pour through midnight is on both of its days and counted once, and typed text stays text', () => {
   const page = sheet();

@@ -1,8 +1,8 @@
 import { MOST_ROWS } from '#rules/importRows';
 import { EQUIPMENT_KIND_LABELS, ROLE_LABELS, TYPE_LABELS } from '@/constants/labels';
-import { XLSX_TYPE } from '@/features/export/fileNames';
 import { labelOf } from '@/features/setup/site';
 import { loadXlsx } from '@/utils/fileLibraries';
+import { XLSX_TYPE } from '@/utils/fileNames';
 import { zoneCity } from '@/utils/format';
 import { COLUMNS, GUIDE_SHEET } from './reading/columns';
 

@@ -39,6 +39,16 @@ test('the crane report marks planned minutes, splits them by company, and prints
   await expect(dialog(page).getByRole('button', { name: /Approved/ })).toHaveText([/Trusses/]);
   await press(dialog(page), 'Close');
 
+  const title = await page.title();
+  await page.evaluate(() => {
+    const keepName = ({ target }) =>
+      target.contentWindow?.addEventListener('beforeprint', () => (window.savedAs = document.title));
+    document.addEventListener('load', keepName, true);
+  });
+  await press(page, 'Share PDF');
+  await expect.poll(() => page.evaluate(() => window.savedAs)).toMatch(/^Riverside Tower - Crane report /);
+  await expect(page).toHaveTitle(title);
+
   await press(page, 'Print');
   const paper = page.frameLocator('iframe[name=paper]');
   await expect(paper.locator('h2')).toHaveText(['Crane 1: 65 min', 'No crane: 15 min']);
