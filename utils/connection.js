@@ -19,12 +19,15 @@ NetInfo.addEventListener((network) => report(network.isConnected !== false));
 /** Gives the function that stops listening. */
 export const onReconnect = (listener) => useConnection.subscribe(({ online }) => online && listener());
 
+// Apart from its caller, so that the waiting timer does not keep a call's body in memory.
+const abortAfter = (controller, ms) => setTimeout(() => controller.abort(), ms);
+
 /** A fetch that gives up on a silent server, and notes whether calls get through. */
 export async function watchedFetch(url, options = {}) {
   const giveUp = new AbortController();
   options.signal?.addEventListener('abort', () => giveUp.abort());
   // Left to run after the headers arrive, because the body can stall too.
-  setTimeout(() => giveUp.abort(), String(url).includes('/storage/v1/') ? TRANSFER_TIMEOUT_MS : CALL_TIMEOUT_MS);
+  abortAfter(giveUp, String(url).includes('/storage/v1/') ? TRANSFER_TIMEOUT_MS : CALL_TIMEOUT_MS);
   try {
     const response = await fetch(url, { ...options, signal: giveUp.signal });
     // Supabase never answers with a page, but a site's guest Wi-Fi does.

@@ -15,9 +15,8 @@ const formatSize = (bytes) =>
     ? `${Math.ceil(bytes / 1e3)} kB`
     : `${(bytes / 1e6).toLocaleString(undefined, { maximumFractionDigits: 1 })} MB`;
 
-export function ExportProgress({ project, progress: { step, share } }) {
+export function ExportProgress({ project, progress: { step, percent } }) {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  const percent = Math.round(share * 100);
   return (
     <Card title={`Exporting ${project.name}`}>
       <View className="flex-row justify-between gap-3">

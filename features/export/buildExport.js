@@ -1,7 +1,7 @@
 import { folded } from '#rules/text';
 import { msOf, todayAt } from '#rules/time';
 import { chunksOf } from '@/utils/batched';
-import { XLSX_TYPE, ZIP_TYPE, safeName } from './fileNames';
+import { XLSX_TYPE, ZIP_TYPE, safeName } from '@/utils/fileNames';
 import { nextTurn } from './nextTurn';
 import { packPhotos } from './photoZips';
 import { sheetsFor, withFileColumns } from './sheets';

@@ -1,2 +1,4 @@
+import { pause } from '@/utils/pause';
+
 /** Lets the screen draw and answer taps before the work goes on. */
-export const nextTurn = () => new Promise((resolve) => setTimeout(resolve));
+export const nextTurn = () => pause(0);

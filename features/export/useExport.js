@@ -1,8 +1,8 @@
 import { useEffect, useRef, useState } from 'react';
-import { Refusal } from '#rules/failures';
-import { inTurn } from '@/utils/inTurn';
-import { buildExport } from './buildExport';
 import { HAND_OVER, clearExports } from '@/utils/exportFiles';
+import { inTurn } from '@/utils/inTurn';
+import { pause } from '@/utils/pause';
+import { buildExport } from './buildExport';
 import { exportSource } from './queries';
 
 // A browser drops downloads that start in one burst.
@@ -20,7 +20,7 @@ export function useExport() {
   async function handOver(file) {
     const error = await file.handOver().then(
       () => undefined,
-      (cause) => new Refusal(500, 'not_shared', {}, cause),
+      (failure) => failure,
     );
     setState((shown) => ({ ...shown, error }));
   }
@@ -35,7 +35,11 @@ export function useExport() {
     async function build() {
       checkCancelled();
       await clearExports();
-      const onProgress = (progress) => show({ progress });
+      let shown;
+      function onProgress({ step, share }) {
+        const percent = Math.round(share * 100);
+        if (step !== shown?.step || percent !== shown.percent) show({ progress: (shown = { step, percent }) });
+      }
       try {
         return await buildExport({ project, format, source: exportSource(project.id), onProgress, checkCancelled });
       } catch (error) {
@@ -44,14 +48,14 @@ export function useExport() {
       }
     }
 
-    show({ progress: { step: 'Starting', share: 0 } });
+    show({ progress: { step: 'Starting', percent: 0 } });
     try {
       const result = await oneAtATime(build);
       show({ result });
       for (const file of HAND_OVER.allAtOnce ? result.files : result.files.slice(0, 1)) {
         checkCancelled();
         await handOver(file);
-        await new Promise((resolve) => setTimeout(resolve, BETWEEN_DOWNLOADS_MS));
+        await pause(BETWEEN_DOWNLOADS_MS);
       }
     } catch (error) {
       show({ error });

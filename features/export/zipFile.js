@@ -6,8 +6,10 @@ import { nextTurn } from './nextTurn';
 const WORK_MS = 30;
 const WRITE_BYTES = 1024 * 1024;
 
-export function joinBytes(pieces) {
-  const joined = new Uint8Array(pieces.reduce((size, piece) => size + piece.length, 0));
+/** The pieces end to end, in `spare` if they fit there. */
+export function joinBytes(pieces, spare) {
+  const size = pieces.reduce((sum, piece) => sum + piece.length, 0);
+  const joined = spare?.length >= size ? spare.subarray(0, size) : new Uint8Array(size);
   let at = 0;
   for (const piece of pieces) {
     joined.set(piece, at);
@@ -47,14 +49,17 @@ function readerOf(stream) {
   };
 }
 
+/** Room for one write, which runs past WRITE_BYTES by the rest of its last entry. */
+export const newSpare = () => new Uint8Array(3 * WRITE_BYTES);
+
 const notStored = (error) => Promise.reject(new Refusal(507, 'not_stored', {}, error));
 
 /**
  * Streams `entries` into a zip on the device. Each is `{ path, bytes, packed? }`; one that is `packed` already,
- * as a photo is, goes in as it is.
+ * as a photo is, goes in as it is. Each write that fits in `spare` is put together there.
  * @returns {Promise<{ name: string, size: number, handOver: () => Promise<void> }>}
  */
-export async function writeZip({ name, mimeType, entries }, { checkCancelled, onProgress }) {
+export async function writeZip({ name, mimeType, entries }, { checkCancelled, onProgress, spare }) {
   const JSZip = await loadJsZip();
   const zip = new JSZip();
   for (const { path, bytes, packed } of entries) {
@@ -67,7 +72,7 @@ export async function writeZip({ name, mimeType, entries }, { checkCancelled, on
   try {
     for (let batch; !batch?.ended;) {
       batch = await read();
-      await file.write(joinBytes(batch.pieces)).catch(notStored);
+      await file.write(joinBytes(batch.pieces, spare)).catch(notStored);
       size += batch.size;
       onProgress?.(batch.percent / 100);
       await nextTurn();

@@ -106,9 +106,11 @@ test('the zip has CSV and a folder for each request, lists a photo that cannot b
 });
 
 test('an export can be cancelled, and photos past 50 MB go into numbered zips', async ({ site, open }) => {
-  const file = randomBytes(5_000_000);
+  const files = Array.from({ length: 11 }, () => randomBytes(5_000_000));
   const requests = [await site.book(), await site.book()];
-  await Promise.all(Array.from({ length: 11 }, (_, index) => addPhoto(site.member, requests[index % 2], { file })));
+  await Promise.all(
+    files.map((file, index) => addPhoto(site.member, requests[index % 2], { file, caption: `Photo ${index}` })),
+  );
   const page = await open(site.admin, site.path('export'));
 
   const stalled = new Promise((resolve) => page.context().route(/storage.*\.jpg/, resolve, { times: 1 }));
@@ -125,7 +127,11 @@ test('an export can be cancelled, and photos past 50 MB go into numbered zips', 
   expect(listed.filter(({ File }) => File)).toHaveLength(11);
   for (const { name, bytes } of parts) {
     expect(bytes.length).toBeLessThanOrEqual(50_000_000);
-    const paths = listed.filter(({ Zip }) => Zip === name).map(({ File }) => File);
-    expect(Object.keys((await openZip(bytes)).zip.files)).toEqual(paths);
+    const rows = listed.filter(({ Zip }) => Zip === name);
+    const { zip } = await openZip(bytes);
+    expect(Object.keys(zip.files)).toEqual(rows.map(({ File }) => File));
+    for (const { File, Caption } of rows) {
+      expect(files[Caption.split(' ')[1]].equals(await zip.file(File).async('nodebuffer')), Caption).toBe(true);
+    }
   }
 });
