@@ -1,5 +1,6 @@
 import { act, waitFor } from '@testing-library/react-native';
-import { File } from 'expo-file-system';
+import { Directory, Paths } from 'expo-file-system';
+import { launchImageLibraryAsync } from 'expo-image-picker';
 import { openSettings } from 'expo-linking';
 import { mentionOf } from '#rules/comment';
 import { newSite } from '@/dev/stack/sites';
@@ -8,44 +9,25 @@ import { openApp, screen, tap, type } from '@/dev/testing/phone';
 
 jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), openSettings: jest.fn() }));
 jest.mock('expo-image-picker', () => ({
-  launchImageLibraryAsync: async () => ({ assets: [{ uri: 'library/1.heic', fileName: '1.heic' }] }),
+  launchImageLibraryAsync: jest.fn(async () => ({ assets: [{ uri: 'file:///cache/1.heic', fileName: '1.heic' }] })),
 }));
 
 const mockAskForCamera = jest.fn();
 jest.mock('expo-camera', () => ({
   useCameraPermissions: () => [null, mockAskForCamera],
   CameraView: class extends require('react').Component {
-    takePictureAsync = async () => ({ uri: 'cache/shot.jpg' });
+    takePictureAsync = async () => ({ uri: 'file:///cache/shot.jpg' });
     render = () => null;
   },
 }));
-
-jest.mock('expo-file-system', () => {
-  const disk = new Map();
-  class StoredFile {
-    static disk = disk;
-    constructor(...parts) {
-      this.uri = parts.join('/');
-    }
-    get exists() {
-      return disk.has(this.uri);
-    }
-    create = () => disk.set(this.uri, new Uint8Array());
-    write = (bytes) => disk.set(this.uri, bytes);
-    delete = () => disk.delete(this.uri);
-    arrayBuffer = async () => disk.get(this.uri).buffer;
-    rename = (name) => disk.set(this.uri.replace(/[^/]+$/, name), disk.get(this.uri)).delete(this.uri);
-  }
-  return { File: StoredFile, Paths: { document: 'document', cache: 'cache' } };
-});
 
 jest.mock('expo-image-manipulator', () => {
   function manipulate() {
     let size = { width: 4032, height: 3024 };
     const reshape = ({ width, height }) => (size = { width, height });
     async function saveAsync() {
-      require('expo-file-system').File.disk.set('cache/drawn.jpg', new Uint8Array(321));
-      return { ...size, uri: 'cache/drawn.jpg' };
+      const { cachedFile } = require('@/dev/testing/memoryDisk');
+      return { ...size, uri: cachedFile('ImageManipulator', 'jpg', new Uint8Array(321)) };
     }
     const release = () => {};
     return { crop: reshape, resize: reshape, release, renderAsync: async () => ({ ...size, saveAsync, release }) };
@@ -101,11 +83,26 @@ test('photos from the library and the camera are cropped, sent, viewed and delet
     { width: 2000, height: 1500, bytes: 321 },
     { width: 2000, height: 2000, caption: 'Ticket' },
   ]);
-  await waitFor(() => expect([...File.disk.keys()].filter((path) => path.startsWith('document'))).toEqual([]));
+  await waitFor(() => expect(new Directory(Paths.document, 'unsent-photos').list()).toEqual([]));
 
   await tap('Photo: Ticket');
   await tap('Previous photo');
   await tap('Delete photo');
   await tap('Delete');
   await until('photos', [{ caption: 'Ticket' }]);
+});
+
+test('a photo that the picker cannot open is not blamed on a permission, and a refusal is', async () => {
+  const failure = (code) => Object.assign(new Error(code), { code });
+  await openRequest();
+  await tap('Add photos');
+  launchImageLibraryAsync.mockRejectedValueOnce(failure('ERR_FAILED_TO_READ_IMAGE'));
+  await tap('Library');
+  await screen.findByText(/^Those photos could not be opened/);
+  expect(screen.queryByText('Open Settings')).toBeNull();
+
+  launchImageLibraryAsync.mockRejectedValueOnce(failure('ERR_MISSING_PHOTO_LIBRARY_PERMISSION'));
+  await tap('Library');
+  await screen.findByText('Open Settings');
+  expect(screen.queryByText(/^Those photos could not be opened/)).toBeNull();
 });

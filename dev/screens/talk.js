@@ -11,6 +11,12 @@ const chooseTwo = (page) =>
     page,
     ['flatbed', 'ticket'].map((name) => inRoot('dev/demo/photos', `${name}.jpg`)),
   );
+const breakPicker = (page) =>
+  page.evaluate(() => {
+    HTMLInputElement.prototype.dispatchEvent = () => {
+      throw new Error('The picker did not open');
+    };
+  });
 
 export default async function talk({ demo }) {
   const thread = { person: demo.foreman, path: demo.path(`requests/${demo.talkedAbout.id}`) };
@@ -45,6 +51,7 @@ export default async function talk({ demo }) {
     { name: 'photos-add', ...thread, act: inTurn(chooseTwo, (page) => page.getByText('Add 2 photos').waitFor()) },
     { name: 'photos-crop', ...thread, act: inTurn(chooseTwo, 'Crop photo 1', 'Square') },
     { name: 'photos-no-camera', ...thread, act: inTurn('Add photos', 'Camera', 'Try again') },
+    { name: 'photos-not-opened', ...thread, act: inTurn(breakPicker, 'Add photos', 'Library') },
     { name: 'photos-viewer', ...thread, act: inTurn('Photo: Loaded at the yard') },
   ];
 }

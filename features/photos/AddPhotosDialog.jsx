@@ -19,6 +19,11 @@ import { useChosenPhotos } from './useChosenPhotos';
 
 const captionProblem = (photo) => captionSchema.safeParse(photo.caption).error?.issues[0].message;
 
+// The system's picker asks for no permission, so it mostly fails over a photo that is in the cloud or a full disk.
+const isForbidden = ({ code }) => /PERMISSION/.test(code);
+const PICK_FAILED =
+  'Those photos could not be opened. One that is kept in the cloud needs a signal, and this device needs room for it.';
+
 function ChosenPhoto({ photo, place, chosen, onCrop }) {
   return (
     <View className="gap-2">
@@ -53,7 +58,7 @@ function ChosenPhoto({ photo, place, chosen, onCrop }) {
 export function AddPhotosDialog({ request, taken, onQueued, onClose }) {
   const chosen = useChosenPhotos(request, taken);
   const { photos, problems, busy, room } = chosen;
-  const [{ shooting, cropping, lacking }, setStep] = useState({});
+  const [{ shooting, cropping, lacking, pickFailed }, setStep] = useState({});
   const [, askForCamera] = useCameraPermissions({ get: false });
   const back = () => setStep({});
 
@@ -62,10 +67,11 @@ export function AddPhotosDialog({ request, taken, onQueued, onClose }) {
     setStep(permission?.granted ? { shooting: true } : { lacking: 'camera' });
   }
 
-  // The system's picker asks for no permission, but a managed phone can still forbid it.
   function openLibrary() {
     back();
-    pickPictures(room).then(chosen.add, () => setStep({ lacking: 'library' }));
+    pickPictures(room).then(chosen.add, (error) =>
+      setStep(isForbidden(error) ? { lacking: 'library' } : { pickFailed: true }),
+    );
   }
 
   function crop(box) {
@@ -109,6 +115,7 @@ export function AddPhotosDialog({ request, taken, onQueued, onClose }) {
         <Button {...source} label="Library" icon="images-outline" onPress={openLibrary} />
       </View>
       {lacking && <PermissionNote need={lacking} onRetry={lacking === 'camera' ? openCamera : openLibrary} />}
+      {pickFailed && <Banner kind="danger" text={PICK_FAILED} />}
       {problems.length > 0 && <Banner kind="danger" text={problems.join('\n')} />}
       {photos.map((photo, index) => (
         <ChosenPhoto
