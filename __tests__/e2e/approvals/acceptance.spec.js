@@ -27,6 +27,7 @@ test('acceptance 4: a rejection needs a reason, which the creator is told, and a
   await member.getByRole('link', { name: 'My requests, 1' }).click();
   await expect(card(member, 'Studs')).toContainText('Try Friday. No laydown space.');
   await press(member, 'Edit and resubmit');
+  await expect(shownText(member, 'Why it was rejected: Try Friday')).toBeVisible();
   await field(member, 'Start').fill('13:00');
   await press(member, 'Resubmit');
   await expect(member.getByRole('radio', { name: 'Waiting 1' })).toBeChecked();

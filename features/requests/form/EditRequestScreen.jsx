@@ -46,13 +46,17 @@ export function EditRequestScreen() {
       </TaskScreen>
     );
   }
+  const isRejected = original.status === 'rejected';
   return (
     <RequestForm
       title="Edit request"
-      action={original.status === 'rejected' ? 'Resubmit' : 'Save changes'}
+      action={isRejected ? 'Resubmit' : 'Save changes'}
       backTo={backTo}
       original={original}
-      opening={{ values: valuesOf(original, project) }}
+      opening={{
+        values: valuesOf(original, project),
+        note: isRejected ? `Why it was rejected: ${original.reject_reason}` : undefined,
+      }}
       onSave={(fields) => editRequest(original, fields)}
       onSaved={() => goBack(backTo)}
     />
