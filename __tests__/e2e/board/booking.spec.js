@@ -87,7 +87,7 @@ test("a pick takes the site's only crane, and says so when it has none", async (
   await press(dialog(page), 'Done');
   await fillRequest(page, { type: 'Crane pick' });
   await expect(shownText(page, 'No crane is chosen')).toBeVisible();
-  await fillRequest(page, { equipment: ['Crane 2'] });
+  await press(page, 'Crane 2');
   await expect(shownText(page, 'No crane is chosen')).toBeHidden();
   await fillRequest(page, { type: 'Delivery' });
   await expect(button(page, 'Equipment: Crane 2')).toBeVisible();

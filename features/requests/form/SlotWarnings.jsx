@@ -4,6 +4,7 @@ import { planSeries } from '#rules/series';
 import { isInWorkHours, resolveSpan, typedSpan } from '#rules/span';
 import { msOf } from '#rules/time';
 import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
 import { fillIn } from '@/components/form/fillIn';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
@@ -15,6 +16,7 @@ import { FreeSlots } from '../FreeSlots';
 import { useConflictCheck } from '../useConflicts';
 
 const SPACED = 'mx-4 mb-1 mt-2';
+const MOST_CRANES_OFFERED = 6;
 
 function DraftConflicts({ draft, onPick }) {
   const { conflicts, unavailable } = useConflictCheck(draft);
@@ -37,14 +39,24 @@ function DraftConflicts({ draft, onPick }) {
 
 function NoCrane({ form }) {
   const [type, equipment_ids] = useWatch({ control: form.control, name: ['type', 'equipment_ids'] });
-  const hasCranes = cranesOf(useSite()).length > 0;
-  if (type !== 'crane' || equipment_ids.length > 0 || !hasCranes) return null;
+  const cranes = cranesOf(useSite());
+  if (type !== 'crane' || equipment_ids.length > 0 || cranes.length === 0) return null;
   return (
-    <Banner
-      title="No crane is chosen"
-      text="Choose one under Equipment to hold it and tell its operator."
-      className={SPACED}
-    />
+    <Banner title="No crane is chosen" text="Choose one to hold it and tell its operator." className={SPACED}>
+      {cranes.length <= MOST_CRANES_OFFERED && (
+        <View className="flex-row flex-wrap gap-2">
+          {cranes.map(({ id, name }) => (
+            <Button
+              key={id}
+              label={name}
+              look="card"
+              onPress={() => fillIn(form, { equipment_ids: [id] })}
+              className="max-w-full grow"
+            />
+          ))}
+        </View>
+      )}
+    </Banner>
   );
 }
 
