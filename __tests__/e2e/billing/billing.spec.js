@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { read, utils } from 'xlsx';
+import { sql } from '../../../dev/stack/database.js';
 import { newPerson } from '../../../dev/stack/people.js';
 import { endTrial, setTrialHours } from '../../../dev/stack/plans.js';
 import { tickSchedule } from '../../../dev/stack/scheduledRun.js';
@@ -120,4 +121,23 @@ test('the owner and the admins are warned as the trial ends, and then everyone i
   await endTrial(site.admin);
   await press(member, 'Read-only until Dana Ortiz upgrades. Why?');
   await expect(shownText(member, 'only Dana Ortiz can upgrade it')).toBeVisible();
+});
+
+test("a foreman's booking that was refused while the plan had ended says when it can be sent", async ({
+  site,
+  open,
+}) => {
+  const page = await open(site.member, site.path(`requests/new?date=${site.date}&start=09:00`));
+  await fillRequest(page, { Title: 'Lumber' });
+  const regainSignal = await loseSignal(page);
+  await press(page, 'Send for approval');
+  await endTrial(site.admin);
+  await regainSignal();
+  await page.getByRole('button', { name: /^Not sent/ }).click();
+  await expect(shownText(page, "its owner's plan has ended")).toBeVisible();
+
+  await sql('select private.grant_plan($1)', [site.admin.email]);
+  await expect(shownText(page, 'It is open again, so this can be sent.')).toBeVisible();
+  await press(page, 'Retry');
+  await expect(shownText(page, 'Everything is sent')).toBeVisible();
 });
