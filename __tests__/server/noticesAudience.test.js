@@ -5,9 +5,30 @@ import { newPerson } from '@/dev/stack/people';
 import { bookSeries } from '@/dev/stack/planning';
 import { endTrial, setTrialHours } from '@/dev/stack/plans';
 import { runSchedule } from '@/dev/stack/scheduledRun';
-import { decide, edit, newSite, operationOn } from '@/dev/stack/sites';
+import { decide, edit, join, newSite, operationOn } from '@/dev/stack/sites';
 import { comment } from '@/dev/stack/talk';
 import { follow, inboxOf, listenAs, makeOperator, recover, whileNoRunComes } from '@/dev/testing/listening';
+
+test('a notice that asks for approval is read for every admin once all that it asks is decided', async () => {
+  const site = await newSite();
+  const other = await join(site.admin, site.project, await newPerson('Owen Pratt'), { role: 'admin' });
+  await listenAs(site, other);
+  const unread = async () => (await inboxOf(other)).filter((notice) => notice.unread).map(({ count }) => count);
+  const single = await site.book({ start: '06:00', end: '07:00' });
+  const series = await bookSeries(site.member, site.project, { dates: [site.date, addDays(site.date, 1)] });
+  await comment(site.member, single, 'Two trucks');
+  await runSchedule();
+  expect(await unread()).toEqual([2, 1]);
+
+  await site.approve(single);
+  await site.approve(series[0]);
+  await runSchedule();
+  expect(await unread()).toEqual([2]);
+
+  await decide(site.admin, series[1], 'reject', { reason: 'No room' });
+  await runSchedule();
+  expect(await unread()).toEqual([]);
+});
 
 test('a bulk approval is one notice for each person, of the requests that concern them', async () => {
   const site = await newSite();

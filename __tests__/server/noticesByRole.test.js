@@ -61,6 +61,7 @@ const LIFE = [
         closure_id: randomUUID(),
         fields: { starts_at, ends_at, reason: 'Wind' },
       }),
+    also: operator('closure_hit'),
   },
   { kind: 'arrived', by: 'escort', act: (by, r) => by.rpc('arrive_request', { ...operationOn(r), at: inMinutes(-5) }) },
   { kind: 'completed', by: 'assignee', act: (by, r) => complete(by, r, inMinutes(-5), inMinutes(0)) },
