@@ -46,6 +46,8 @@ export function Flag({ icon, tone, fill, size = ICON + 1 }) {
 
 export const CONFLICT_MARK = { label: 'Conflict', icon: 'warning', tone: 'warning', fill: 'warningTint' };
 
+export const timeLabel = (start, until, format = formatShortTime) => (until ? `to ${format(until)}` : format(start));
+
 function Unread({ count, style }) {
   return (
     <View style={[styles.unread, style, { backgroundColor: useTheme().colors.brand }]}>
@@ -58,7 +60,7 @@ function Unread({ count, style }) {
 }
 
 /** What a block says, as far as its size allows. `besideHours`, which tell the time too, that is the first to go. */
-export function BlockFace({ request, time, besideHours = true, width, height, inConflict, marks = [], unread }) {
+export function BlockFace({ request, time, until, besideHours = true, width, height, inConflict, marks = [], unread }) {
   const { ink } = lookOf(request, useTheme().colors);
   const lettering = { size: 'caption', tone: ink, allowFontScaling: false };
   const lines = Math.floor((height - 8) / LINE) - 1;
@@ -67,7 +69,9 @@ export function BlockFace({ request, time, besideHours = true, width, height, in
   const takes = (needed) => room >= needed && (room -= needed) >= 0;
   const flags = (inConflict ? [CONFLICT_MARK, ...marks] : marks).filter((mark) => mark.icon && takes(ICON + 2));
   const unreadInRow = unread > 0 && takes(UNREAD_WIDTH);
-  const shownTime = besideHours ? takes(TIME_WIDTH) && formatShortTime(time) : formatTime(time);
+  const shownTime = besideHours
+    ? takes(until ? FULL_TIME_WIDTH : TIME_WIDTH) && timeLabel(time, until)
+    : timeLabel(time, until, formatTime);
 
   return (
     <>

@@ -4,7 +4,8 @@ import { DAY_MINUTES, msOf, toSite } from '#rules/time';
 
 /**
  * The part of a request or of a closure that falls on one site day, in minutes on that day's clock.
- * @typedef {{ id: string, request?: object, closure?: object, from: number, to: number, start: { date: string, time: string, minutes: number } }} Span
+ * One that began on an earlier day is labelled by the time that it goes on `until`.
+ * @typedef {{ id: string, request?: object, closure?: object, from: number, to: number, until?: string, start: { date: string, time: string, minutes: number } }} Span
  *
  * @typedef {object} Day
  * @property {string} date
@@ -22,8 +23,14 @@ export function daysOf({ dates, requests, closures, passes, zone }) {
     const [start, end] = [toSite(item.starts_at, zone), toSite(item.ends_at, zone)];
     for (const day of days) {
       if (day.date < start.date || day.date > end.date || (day.date === end.date && end.minutes === 0)) continue;
-      const from = start.date < day.date ? 0 : start.minutes;
-      day[list].push({ id: item.id, [kind]: item, start, from, to: end.date > day.date ? DAY_MINUTES : end.minutes });
+      const began = start.date < day.date ? { from: 0, until: end.time } : { from: start.minutes };
+      day[list].push({
+        id: item.id,
+        [kind]: item,
+        start,
+        ...began,
+        to: end.date > day.date ? DAY_MINUTES : end.minutes,
+      });
     }
   }
 

@@ -5,18 +5,18 @@ import { useTheme } from '@/components/theme';
 import { TypeIcon } from '@/components/TypeIcon';
 import { STATUS_ICONS } from '@/constants/labels';
 import { marksOf } from '@/features/approvals/marks';
-import { CONFLICT_MARK, Flag, lookOf } from '@/features/calendar/BlockFace';
+import { CONFLICT_MARK, Flag, lookOf, timeLabel } from '@/features/calendar/BlockFace';
 import { Hatch } from '@/features/calendar/Closed';
 import { spokenRequest } from '@/features/calendar/RequestBlock';
 import { useProject } from '@/store/project';
-import { formatHour, formatShortTime } from '@/utils/format';
+import { formatHour } from '@/utils/format';
 import { NAME_WIDTH, ROW_PADDING } from './wallLayout';
 import { WallText, useUnit } from './WallText';
 
 export const HOURS_HEIGHT = 34;
 const TITLE_SIZE = 21;
 
-function WallBlock({ block: { request, start }, frame, inConflict, now }) {
+function WallBlock({ block: { request, start, until }, frame, inConflict, now }) {
   const unit = useUnit();
   const zone = useProject().time_zone;
   const { ink, ...look } = lookOf(request, useTheme().colors);
@@ -36,7 +36,7 @@ function WallBlock({ block: { request, start }, frame, inConflict, now }) {
       <View className="flex-row items-center" style={{ gap: 3 * unit }}>
         <TypeIcon type={request.type} size={18 * unit} color={ink} />
         <WallText size={18} tone={ink} className="flex-1">
-          {formatShortTime(start.time)}
+          {timeLabel(start.time, until)}
         </WallText>
         {flags.slice(0, roomForIcons).map(({ label, ...flag }) => (
           <Flag key={label} {...flag} size={20 * unit} />

@@ -20,6 +20,7 @@ test('a night pour is on both days, clashes with 03:00 at its gate and is counte
   await page.getByRole('button', { name: /^Wednesday, June 16/ }).click();
   await expect(block(page, 'Rebar')).toHaveAccessibleName(/conflict$/);
   await expect(block(page, 'Mat pour')).toBeInViewport();
+  await expect(block(page, 'Mat pour')).toContainText('to 4:00');
 
   await showView(page, 'Week');
   await expect(page.getByRole('button', { name: /^Mat pour,/ })).toHaveCount(2);

@@ -103,6 +103,7 @@ export const GridColumn = memo(function GridColumn(props) {
         {...frame}
         request={span.request}
         time={span.start.time}
+        until={span.until}
         besideHours={geometry.showsHours}
         zone={zone}
         inConflict={conflictsOf(span.request).length > 0}
