@@ -34,7 +34,7 @@ const DESTINATIONS = [
     useCount: useAttentionCount,
   },
   { label: 'Inbox', icon: 'notifications', screen: 'inbox', places: MAIN, useCount: useUnreadNotices },
-  { label: 'More', icon: 'grid', screen: 'more', places: ['tab'] },
+  { label: 'More', icon: 'grid', screen: 'more', places: ['tab'], useCount: useAskingCount },
   { label: 'Team', icon: 'people', screen: 'team', places: [...TOOL, 'setup'], useCount: useAskingCount },
   { label: 'Invite people', icon: 'person-add', screen: 'invite', places: ['setup'], adminsOnly: true },
   { label: 'Join code', icon: 'qr-code', screen: 'join-code', places: ['setup'], adminsOnly: true },

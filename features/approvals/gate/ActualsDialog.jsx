@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
-import { MINUTE, minutesBetween, msOf } from '#rules/time';
+import { MINUTE, msOf } from '#rules/time';
 import { Banner, FailureBanner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Dialog } from '@/components/Dialog';
@@ -29,7 +29,9 @@ function Outcome({ request, span }) {
   if (msOf(span.ends_at) > Date.now() + MINUTE) {
     return <Banner kind="warning" text="That finish has not come yet. Check the date and the times." />;
   }
-  const length = formatMinutes(minutesBetween(span.starts_at, span.ends_at));
+  // Without the seconds, which the times above do not show.
+  const minuteOf = (instant) => Math.floor(msOf(instant) / MINUTE);
+  const length = formatMinutes(minuteOf(span.ends_at) - minuteOf(span.starts_at));
   return (
     <Banner icon="stopwatch-outline" text={`Started ${punctuality(request, span.starts_at)}, and took ${length}.`} />
   );
