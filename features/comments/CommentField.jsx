@@ -22,7 +22,7 @@ function problemOf(draft, room) {
 }
 
 /** The box that a comment is typed in, between `before` and `after`. It grows, offers people after an @, and cuts nothing. */
-export function CommentField({ ref, label, draft, onChange, onSend, before, after, ...props }) {
+export function CommentField({ ref, request, label, draft, onChange, onSend, before, after, ...props }) {
   const { wide } = useLayout();
   const [caret, setCaret] = useState(0);
   const choices = useRef(null);
@@ -52,7 +52,7 @@ export function CommentField({ ref, label, draft, onChange, onSend, before, afte
 
   return (
     <View className="gap-1">
-      {mention && <MentionChoices ref={choices} query={mention.query} onChoose={choose} />}
+      {mention && <MentionChoices ref={choices} request={request} query={mention.query} onChoose={choose} />}
       <FieldNote error={problem} hint={room <= COUNTED_FROM && `${countOf(room, 'character')} left`} />
       <View className="flex-row items-end gap-2">
         {before}

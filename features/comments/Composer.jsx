@@ -52,7 +52,7 @@ export function Composer({ ref, request, onAddPhotos, onSent }) {
           <IconButton label="Stop replying" icon="close" onPress={() => setDraft({ ...draft, quote: undefined })} />
         </View>
       )}
-      {!draft.text && (
+      {!draft.text && ['pending', 'approved'].includes(request.status) && (
         <View className="-mx-3">
           <ScrollView
             horizontal
@@ -68,6 +68,7 @@ export function Composer({ ref, request, onAddPhotos, onSent }) {
       )}
       <CommentField
         ref={field}
+        request={request}
         label="Comment"
         placeholder="Comment, or @ someone"
         draft={draft}

@@ -29,7 +29,15 @@ export function EditCommentDialog({ request, comment, onClose }) {
       onClose={closeUnlessTyped(changed, onClose)}
       footer={<Button main label="Save" disabled={!ready} onPress={save} />}
     >
-      <CommentField ref={field} autoFocus label="Your comment" draft={draft} onChange={setDraft} onSend={save} />
+      <CommentField
+        ref={field}
+        request={request}
+        autoFocus
+        label="Your comment"
+        draft={draft}
+        onChange={setDraft}
+        onSend={save}
+      />
     </Dialog>
   );
 }

@@ -3,17 +3,20 @@ import { ScrollView, View } from 'react-native';
 import { Avatar } from '@/components/Avatar';
 import { Text } from '@/components/Text';
 import { Touch } from '@/components/Touch';
-import { usePeopleSearch } from '@/features/team/people';
+import { matches, useMembers, usePeopleSearch } from '@/features/team/people';
 import { useUser } from '@/store/UserScope';
 import { dotted } from '@/utils/format';
 
 const MOST_CHOICES = 12;
 
-/** The people whom the name that is being typed could mean. Its `ref` has the `first` of them. */
-export function MentionChoices({ ref, query, onChoose }) {
+/** The people whom the name that is being typed could mean, the request's own first. Its `ref` has the `first` of them. */
+export function MentionChoices({ ref, request, query, onChoose }) {
   const user = useUser();
   const { data = [] } = usePeopleSearch(query);
-  const people = data.filter((person) => person.user_id !== user.id).slice(0, MOST_CHOICES);
+  const involvedIds = [...new Set([request.escort_id, request.assignee_id, request.created_by])].filter(Boolean);
+  const involved = useMembers(involvedIds).filter((person) => matches(person, query));
+  const others = data.filter((person) => !involved.some(({ user_id }) => user_id === person.user_id));
+  const people = [...involved, ...others].filter((person) => person.user_id !== user.id).slice(0, MOST_CHOICES);
   useImperativeHandle(ref, () => ({ first: people[0] }));
   if (people.length === 0) return null;
   return (

@@ -1,4 +1,4 @@
-import { keepPreviousData, useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
+import { keepPreviousData, useInfiniteQuery, useQueries, useQuery, useQueryClient } from '@tanstack/react-query';
 import { z } from 'zod';
 import { folded } from '#rules/text';
 import { useProject } from '@/store/project';
@@ -35,6 +35,14 @@ export const memberQuery = (projectId, userId) =>
 
 /** Someone who is or was on the open project. All that one screen asks for are read in one call. */
 export const useMember = (userId) => useQuery(memberQuery(useProject().id, userId)).data;
+
+const stillHere = (reads) => reads.map((read) => read.data).filter((person) => person && !person.removed_at);
+
+/** Those of these people who are still on the open project. */
+export function useMembers(userIds) {
+  const { id } = useProject();
+  return useQueries({ queries: userIds.map((userId) => memberQuery(id, userId)), combine: stillHere });
+}
 
 /** Their name; '' for nobody, and "Someone" until it is known. */
 export function useMemberName(userId) {
@@ -75,7 +83,7 @@ function heldPeople(queryClient, projectId) {
     .sort((a, b) => (folded(a.display_name) < folded(b.display_name) ? -1 : 1));
 }
 
-function matches({ display_name, company, email }, query) {
+export function matches({ display_name, company, email }, query) {
   const text = folded([display_name, company, email].join(' '));
   return folded(query)
     .split(/\s+/)

@@ -31,7 +31,7 @@ test('a link to a booking survives signing in, and signing out clears the device
   const request = await site.book({ title: 'Curtain wall' });
   const page = await open(null, site.path(`requests/${request.id}`));
   await signInByCode(page, site.member.email);
-  await expect(page.getByRole('heading', { name: 'Curtain wall' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Curtain wall', level: 2 })).toBeVisible();
 
   const stored = () => page.evaluate(() => JSON.stringify(localStorage));
   await expect.poll(stored).toContain('Curtain wall');
@@ -52,5 +52,5 @@ test('someone who used the wrong address changes it before giving a name, and ke
   await expect(shownText(page, `You are new here as ${wrong}`)).toBeVisible();
   await press(page, 'Use another e-mail');
   await signInByCode(page, site.member.email);
-  await expect(page.getByRole('heading', { name: 'Curtain wall' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Curtain wall', level: 2 })).toBeVisible();
 });

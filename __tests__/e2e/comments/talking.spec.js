@@ -4,6 +4,20 @@ import { expect, test } from '../fixtures.js';
 import { block, button, dialog, field, press, shownText } from '../steps.js';
 import { badges, commentsOn, entry, say } from './steps.js';
 
+test('a thread is headed by its booking, and an @ offers the people on it first', async ({ site, open }) => {
+  await site.addMember('Ada Brooks');
+  const escort = await site.addMember('Zoe Walsh');
+  const request = await site.book({ title: 'Drywall', escort_id: escort.id });
+  const page = await open(site.admin, site.path(`requests/${request.number}`));
+  await expect(page.getByRole('heading', { name: '#1 Drywall', level: 1 })).toBeVisible();
+
+  await field(page, 'Comment').pressSequentially('@');
+  const offered = page.getByRole('button', { name: /^Mention / });
+  await expect(offered).toContainText(['Zoe Walsh', 'Sam Keller', 'Ada Brooks']);
+  await page.keyboard.type('ad');
+  await expect(offered).toHaveText([/Ada Brooks/]);
+});
+
 test('two people talk on a booking: a mention, a reply, Got it and a phrase @desktop', async ({ site, open }) => {
   const request = await site.approve(await site.book());
   const path = site.path(`requests/${request.id}`);
@@ -115,7 +129,7 @@ test('links, phone numbers and #2 can be tapped, and all else is harmless text i
     site.path('requests/2'),
   ]);
   await page.getByRole('link', { name: '#2' }).click();
-  await expect(page.getByRole('heading', { name: 'Rebar bundles' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Rebar bundles', level: 2 })).toBeVisible();
   await page.goto(site.path('requests/99'));
   await expect(shownText(page, 'There is no such booking')).toBeVisible();
 });

@@ -71,7 +71,7 @@ test('queued edits that meet a newer copy ask once, and mine writes only my fiel
   await expect
     .poll(() => site.admin.run((db) => db.from('requests').select()))
     .toMatchObject([{ title: 'Studs', notes: 'Level 5', gate_id: site.gateB, status: 'approved' }]);
-  await expect(page.getByRole('heading', { name: 'Studs' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Studs', level: 2 })).toBeVisible();
 });
 
 test('a refused booking keeps its text and its edit under Not sent, and can be mended', async ({ site, open }) => {
@@ -83,7 +83,7 @@ test('a refused booking keeps its text and its edit under Not sent, and can be m
   await press(page, 'Edit');
   await field(page, 'Notes').fill('Call Sam at the gate');
   await press(page, 'Save changes');
-  await expect(page.getByRole('heading', { name: 'Drywall' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Drywall', level: 2 })).toBeVisible();
 
   await page.goto(site.path('sync'));
   await press(page.getByRole('group', { name: 'New booking: Pallets' }), 'Discard');
