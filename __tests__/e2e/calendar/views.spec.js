@@ -20,7 +20,6 @@ test('a night pour is on both days, clashes with 03:00 at its gate and is counte
   await page.getByRole('button', { name: /^Wednesday, June 16/ }).click();
   await expect(block(page, 'Rebar')).toHaveAccessibleName(/conflict$/);
   await expect(block(page, 'Mat pour')).toBeInViewport();
-  await expect(block(page, 'Mat pour')).toContainText('to 4:00');
 
   await showView(page, 'Week');
   await expect(page.getByRole('button', { name: /^Mat pour,/ })).toHaveCount(2);
@@ -31,6 +30,14 @@ test('a night pour is on both days, clashes with 03:00 at its gate and is counte
   await expect(block(page, 'Mat pour')).toContainText('From the night before');
   await page.getByRole('button', { name: /^Tuesday, June 15, (today, )?1 pour$/ }).click();
   await expect(block(page, 'Rebar')).toBeHidden();
+});
+
+test('the morning of a night pour is labelled by its end', async ({ site, open }) => {
+  await site.book({ title: 'Mat pour', gate_id: site.gateA, date: '2027-06-15', start: '22:00', end: '04:00' });
+  const page = await open(site.member, site.path('calendar?date=2027-06-16'));
+  await expect(block(page, 'Mat pour')).toContainText('to 4:00');
+  await showView(page, 'Week');
+  await expect(page.getByRole('button', { name: /^Mat pour,/ })).toContainText([/10:00\sPM/, /to 4:00\sAM/]);
 });
 
 test('overlaps sit side by side, the rest fold, and a closure is drawn and marked', async ({ site, open }) => {
