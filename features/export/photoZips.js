@@ -1,7 +1,8 @@
 import { chunksOf } from '@/utils/batched';
 import { ZIP_TYPE } from '@/utils/fileNames';
 import { padded, photoFolder } from './photoPaths';
-import { newSpare, writeZip } from './zipFile';
+import { writeStoredZip } from './storedZip';
+import { writeFile } from './writeFile';
 
 export const LARGEST_ZIP_MB = 50;
 const LARGEST_ZIP = LARGEST_ZIP_MB * 1_000_000;
@@ -21,7 +22,6 @@ export async function packPhotos(photos, { baseName, tablesSize, source, onFetch
   // Every zip's photos are copied into this. Buffers that last a whole zip would be collected only several zips later.
   let store;
   let filled = 0;
-  const spare = newSpare();
   const hasRoomFor = (more) => filled + more + (held.length + 1) * ENTRY_OVERHEAD <= LARGEST_ZIP;
 
   function takeHeld(zip) {
@@ -32,7 +32,8 @@ export async function packPhotos(photos, { baseName, tablesSize, source, onFetch
 
   async function writeHeld() {
     const name = `${baseName} photos ${padded(files.length + 1, 2)}.zip`;
-    files.push(await writeZip({ name, mimeType: ZIP_TYPE, entries: takeHeld(name) }, { checkCancelled, spare }));
+    const fill = (write) => writeStoredZip(takeHeld(name), write);
+    files.push(await writeFile({ name, mimeType: ZIP_TYPE, checkCancelled }, fill));
   }
 
   async function hold(photo, bytes) {

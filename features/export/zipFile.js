@@ -1,22 +1,9 @@
-import { Refusal } from '#rules/failures';
 import { loadJsZip } from '@/utils/fileLibraries';
-import { createFile } from '@/utils/exportFiles';
-import { nextTurn } from './nextTurn';
+import { joinBytes } from './joinBytes';
+import { writeFile } from './writeFile';
 
 const WORK_MS = 30;
 const WRITE_BYTES = 1024 * 1024;
-
-/** The pieces end to end, in `spare` if they fit there. */
-export function joinBytes(pieces, spare) {
-  const size = pieces.reduce((sum, piece) => sum + piece.length, 0);
-  const joined = spare?.length >= size ? spare.subarray(0, size) : new Uint8Array(size);
-  let at = 0;
-  for (const piece of pieces) {
-    joined.set(piece, at);
-    at += piece.length;
-  }
-  return joined;
-}
 
 /** Gives a function that resolves to the stream's next pieces: as many as make one write, or as come in one turn. */
 function readerOf(stream) {
@@ -49,17 +36,11 @@ function readerOf(stream) {
   };
 }
 
-/** Room for one write, which runs past WRITE_BYTES by the rest of its last entry. */
-export const newSpare = () => new Uint8Array(3 * WRITE_BYTES);
-
-const notStored = (error) => Promise.reject(new Refusal(507, 'not_stored', {}, error));
-
 /**
  * Streams `entries` into a zip on the device. Each is `{ path, bytes, packed? }`; one that is `packed` already,
- * as a photo is, goes in as it is. Each write that fits in `spare` is put together there.
- * @returns {Promise<{ name: string, size: number, handOver: () => Promise<void> }>}
+ * as a photo is, goes in as it is.
  */
-export async function writeZip({ name, mimeType, entries }, { checkCancelled, onProgress, spare }) {
+export async function writeZip({ name, mimeType, entries }, { checkCancelled, onProgress }) {
   const JSZip = await loadJsZip();
   const zip = new JSZip();
   for (const { path, bytes, packed } of entries) {
@@ -67,20 +48,11 @@ export async function writeZip({ name, mimeType, entries }, { checkCancelled, on
   }
   const read = readerOf(zip.generateInternalStream({ type: 'uint8array', compressionOptions: { level: 1 } }));
 
-  const file = await createFile(name, mimeType).catch(notStored);
-  let size = 0;
-  try {
+  return writeFile({ name, mimeType, checkCancelled }, async (write) => {
     for (let batch; !batch?.ended;) {
       batch = await read();
-      await file.write(joinBytes(batch.pieces, spare)).catch(notStored);
-      size += batch.size;
-      onProgress?.(batch.percent / 100);
-      await nextTurn();
-      checkCancelled();
+      onProgress(batch.percent / 100);
+      await write(joinBytes(batch.pieces));
     }
-  } catch (error) {
-    await file.close().catch(() => {});
-    throw error;
-  }
-  return { name, size, handOver: await file.close().catch(notStored) };
+  });
 }
