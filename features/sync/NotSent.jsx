@@ -18,12 +18,12 @@ function whyNotSent({ failure }, project) {
 }
 
 /** A write that the server refused: why, and the ways on. */
-export function NotSent({ item, title = `Not sent. ${item.summary}`, className }) {
+export function NotSent({ item, title = `Not sent. ${item.summary}` }) {
   const discard = useDiscard();
   const sending = useSendAgain();
   const project = useProjects().data?.find(({ id }) => id === item.projectId);
   return (
-    <Banner kind="danger" title={title} text={whyNotSent(item, project)} className={className}>
+    <Banner kind="danger" title={title} text={whyNotSent(item, project)}>
       <View className="flex-row gap-2">
         <Button label="Discard" look="card" onPress={() => discard(item)} className="grow" />
         {metNewerCopy(item) ? (

@@ -35,7 +35,6 @@ import { HOUR, msOf } from './time.js';
  */
 
 export const REQUEST_TYPES = ['delivery', 'crane', 'concrete'];
-export const STATUSES = ['pending', 'approved', 'rejected', 'completed', 'void'];
 
 /** A change to any of these sends an approved request back to pending. */
 export const SLOT_FIELDS = ['starts_at', 'ends_at', 'gate_id', 'equipment_ids'];
