@@ -42,6 +42,7 @@ export default function calendar({ demo, empty }) {
     }),
     shot('wall', 'wall', (page) => page.getByRole('group').first().waitFor()),
     emptyShot('day-empty', 'calendar'),
+    emptyShot('week-empty', 'calendar?view=week'),
     emptyShot('month-empty', 'calendar?view=month'),
     emptyShot('list-empty', 'calendar?view=list'),
     emptyShot('search-empty', 'search'),

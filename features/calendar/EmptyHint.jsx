@@ -6,7 +6,7 @@ import { useProject } from '@/store/project';
 
 const HOW_TO_BOOK = {
   day: 'Tap a time to book it.',
-  week: 'Tap a day to book on it.',
+  week: 'Tap an empty space to book it.',
   list: 'Tap Book to take a slot.',
 };
 

@@ -25,12 +25,12 @@ test("acceptance 10: filtering by an escort shows only that escort's bookings", 
   await expect(blocks(page)).toHaveCount(3);
 });
 
-test('a filter brings what it leaves into view, in the day and in the week', async ({ site, open }) => {
+test('a filter brings what it leaves into view, and otherwise moves nothing @desktop', async ({ site, open }) => {
   const date = '2027-06-13';
   await site.book({ date, title: 'Drywall', start: '06:00', end: '07:00', gate_id: site.gateA });
   await site.book({ date, title: 'Steel', type: 'crane', start: '17:00', end: '18:00' });
   await site.book({ date: '2027-06-18', title: 'Deck', type: 'concrete', start: '19:00', end: '20:00' });
-  const page = await open(site.member, site.path(`calendar?date=${date}`));
+  const page = await open(site.member, site.path(`calendar?date=${date}&at=06:00`));
   const toggle = (name) => filterBy(page, () => page.getByRole('checkbox', { name }).click());
   await expect(block(page, 'Drywall')).toBeInViewport();
   await expect(block(page, 'Steel')).not.toBeInViewport();
@@ -39,6 +39,9 @@ test('a filter brings what it leaves into view, in the day and in the week', asy
   await expect(block(page, 'Steel')).toBeInViewport({ ratio: 0.9 });
 
   await press(page, 'Remove filter: Crane pick');
+  await expect(block(page, 'Drywall')).toBeAttached();
+  await expect(block(page, 'Steel')).toBeInViewport({ ratio: 0.9 });
+
   await showView(page, 'Week');
   await toggle('Concrete');
   await expect(block(page, 'Deck')).toBeInViewport({ ratio: 0.9 });

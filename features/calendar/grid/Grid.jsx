@@ -11,12 +11,13 @@ import { GUTTER, blockAt, contentOf, foldAt, windowOf } from './gridLayout';
 import { useDrag } from './useDrag';
 import { useDragSurface } from './useDragSurface';
 import { useGridScroll } from './useGridScroll';
+import { useOpening } from './useOpening';
 
 /**
- * Placed `columns` that scroll both ways from an `opening`, with blocks to tap and drag. The `geometry` says what
+ * Placed `columns` that scroll both ways, with blocks to tap and drag. The `geometry` says what
  * a point on them means. `above(scroll)` stays put, `under(firstView)` scrolls only down and `over(now)` lies on top.
  */
-export function Grid({ label, columns, geometry, size, opening, above, under, over, ...blocks }) {
+export function Grid({ label, columns, geometry, size, focus, openAt, above, under, over, ...blocks }) {
   const { conflictsOf, onOpen, onSlot } = blocks;
   const zone = useProject().time_zone;
   const now = useNow();
@@ -24,8 +25,9 @@ export function Grid({ label, columns, geometry, size, opening, above, under, ov
   const [fold, setFold] = useState(null);
 
   const content = contentOf(columns);
+  const scroll = useGridScroll(content);
+  const opening = useOpening(focus, openAt, scroll, windowOf(size), content);
   const firstView = useMemo(() => ({ ...windowOf(size), ...opening }), [size, opening]);
-  const scroll = useGridScroll(opening, content);
   const { drag, gesture } = useDrag({ columns, geometry, scroll, onTap });
   const surface = useDragSurface(drag);
 

@@ -5,18 +5,16 @@ import { Grid } from './Grid';
 import { BY_HOUR, contentOf, windowOf } from './gridLayout';
 import { Hours, NowLine } from './Hours';
 import { hourOpening } from './hourOpening';
-import { useOpening } from './useOpening';
 
 /** The hours of a day, with `columns` from placeColumns scrolling sideways under their names. */
 export function HourGrid({ columns, size, focus, ...blocks }) {
   const project = useProject();
-  const window = windowOf(size);
-  const opening = useOpening(focus, columns, window, (among) => hourOpening(focus, columns, among, window, project));
-  const overflows = contentOf(columns).width > window.width + 1;
+  const overflows = contentOf(columns).width > windowOf(size).width + 1;
   return (
     <Grid
       {...blocks}
-      {...{ columns, size, opening }}
+      {...{ columns, size, focus }}
+      openAt={(window, from) => hourOpening(focus, columns, project, window, from)}
       label="Hours"
       geometry={BY_HOUR}
       above={(scroll) => <ColumnNames columns={columns} scroll={scroll} overflows={overflows} />}

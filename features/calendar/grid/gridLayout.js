@@ -10,7 +10,7 @@ const FOLD_WIDTH = 50;
 const FOLD_MINUTES = 60;
 const SLOT_MINUTES = 30;
 export const GAP = 2;
-const CLEAR_OF_BOOK_BUTTON = 88;
+export const CLEAR_OF_BOOK_BUTTON = 88;
 /** So much of a block must be in view for it to count as shown. */
 const GLIMPSE = 40;
 
@@ -127,8 +127,8 @@ export function nearestToView(columns, view) {
   let nearest;
   for (const column of columns) {
     for (const block of column.blocks.filter(({ span }) => span.request)) {
-      const { left, top, width, height } = block.frame;
-      const distance = gap(column.left + left, width, view.x, view.width) + gap(top, height, view.y, view.height);
+      const { left, top, width, height } = onGrid(column, block.frame);
+      const distance = gap(left, width, view.x, view.width) + gap(top, height, view.y, view.height);
       if (distance === 0) return undefined;
       if (!nearest || distance < nearest.distance) nearest = { column, block, distance };
     }

@@ -15,8 +15,7 @@ function topMinutesOf({ day, at }, project, shownMinutes) {
   return Math.min(now.minutes - 45, Math.max(first, showingLast));
 }
 
-function leftOf({ day, at }, columns, room) {
-  const ofDay = columns.filter((column) => column.date === day.date);
+function leftOf(at, ofDay, room) {
   const holding = (test) => ofDay.find((column) => column.spans.some((span) => span.start.time === at && test(span)));
   const column = holding((span) => span.request?.unsent) ?? holding(() => true) ?? ofDay[0];
   return leftShowing(column, room);
@@ -26,16 +25,21 @@ const justAboveHour = (minutes) => Math.floor(minutes / 60) * HOUR_HEIGHT - 12;
 
 /**
  * At the time that the address names, else at now during today's work, else at the day's first booking.
- * Where that shows no booking, at the nearest `among` these columns.
+ * Where that shows no booking, at the day's nearest. Filters go no further `from` where the grid is than they must.
  */
-export function hourOpening(focus, columns, among, window, project) {
-  const x = leftOf(focus, columns, window.width);
-  const y = justAboveHour(topMinutesOf(focus, project, minutesAt(window.height)));
-  const nearest = !focus.at && nearestToView(among, { ...window, x, y });
-  if (!nearest) return { x, y };
+export function hourOpening(focus, columns, project, window, from) {
+  const ofDay = columns.filter((column) => column.date === focus.day.date);
+  const shownMinutes = minutesAt(window.height);
+  const point = from ?? {
+    x: leftOf(focus.at, ofDay, window.width),
+    y: justAboveHour(topMinutesOf(focus, project, shownMinutes)),
+  };
+  const nearest = (from || !focus.at) && nearestToView(from ? columns : ofDay, { ...window, ...point });
+  if (!nearest) return point;
+
   // The last of the morning's bookings brings those before it into view too.
-  const { from, to } = nearest.block.span;
-  const first = Math.min(...nearest.column.spans.map((span) => span.from));
-  const top = Math.min(from, Math.max(first, to + 60 - minutesAt(window.height)));
-  return { x: leftShowing(nearest.column, window.width), y: justAboveHour(yOf(from) < y ? top : from) };
+  const { span } = nearest.block;
+  const first = Math.min(...nearest.column.spans.map((each) => each.from));
+  const top = yOf(span.from) < point.y ? Math.min(span.from, Math.max(first, span.to + 60 - shownMinutes)) : span.from;
+  return { x: leftShowing(nearest.column, window.width), y: justAboveHour(top) };
 }

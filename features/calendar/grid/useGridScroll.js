@@ -51,12 +51,11 @@ function createScroll() {
   };
 }
 
-/** Follows and steers a grid's two scroll views without drawing anything again. It goes to each new `opening`. */
-export function useGridScroll(opening, { width, height }) {
+/** Follows and steers a grid's two scroll views without drawing anything again. */
+export function useGridScroll({ width, height }) {
   const [scroll] = useState(createScroll);
   useLayoutEffect(() => {
     Object.assign(scroll.content, { width, height });
   }, [scroll, width, height]);
-  useLayoutEffect(() => scroll.to(opening), [scroll, opening]);
   return scroll;
 }

@@ -3,9 +3,7 @@ import { View } from 'react-native';
 import { useLayout } from '@/components/useLayout';
 import { weekColumns } from '../grid/columns';
 import { Grid } from '../grid/Grid';
-import { windowOf } from '../grid/gridLayout';
 import { HourGrid } from '../grid/HourGrid';
-import { useOpening } from '../grid/useOpening';
 import { BY_DAY, placeRows, rowOpening } from './rowLayout';
 import { RowNames } from './RowNames';
 
@@ -17,15 +15,14 @@ function WeekOfHours({ days, today, onOpenDay: _, ...grid }) {
 
 function WeekOfRows({ days, today, focus, onOpenDay, ...grid }) {
   const rows = useMemo(() => placeRows(days, grid.size), [days, grid.size]);
-  const window = windowOf(grid.size);
-  const opening = useOpening(focus, rows, window, () => rowOpening(focus, rows, window));
   return (
     <Grid
       {...grid}
       label="Days"
       columns={rows}
       geometry={BY_DAY}
-      opening={opening}
+      focus={focus}
+      openAt={(window, from) => rowOpening(focus, rows, window, from)}
       above={() => <View className="h-px bg-line" />}
       under={() => <RowNames rows={rows} date={focus.day.date} today={today} onOpenDay={onOpenDay} />}
     />

@@ -1,6 +1,6 @@
 // A week as a whiteboard has it: a row for each day, with its bookings in the order of their times.
 import { formatShortDate } from '@/utils/format';
-import { GAP, leftShowing, onGrid, windowOf } from '../grid/gridLayout';
+import { CLEAR_OF_BOOK_BUTTON, GAP, leftShowing, nearestToView, onGrid, windowOf } from '../grid/gridLayout';
 
 const CARD_WIDTH = 126;
 const FOLD_WIDTH = 64;
@@ -44,9 +44,17 @@ export const BY_DAY = {
   ghostOf: (held, { column }) => onGrid(column, held.frame),
 };
 
-/** With the day of the `focus` in view, and its booking `at` that time if there is one. */
-export function rowOpening({ day, at }, rows, window) {
+/**
+ * With the day of the `focus` in view, and its booking `at` that time if there is one.
+ * Filters close the rows up to the left, and go no further down or up `from` where the grid is than they must.
+ */
+export function rowOpening({ day, at }, rows, window, from) {
+  const showing = (row) => row.top + row.height + CLEAR_OF_BOOK_BUTTON - window.height;
+  if (from) {
+    const nearest = nearestToView(rows, { ...window, x: 0, y: from.y });
+    return { x: 0, y: nearest ? showing(nearest.column) : from.y };
+  }
   const row = rows.find(({ date }) => date === day.date);
   const card = row.blocks.findLast(({ span }) => span.start.time === at);
-  return { x: card ? leftShowing(card.frame, window.width) : 0, y: row.top + row.height - window.height };
+  return { x: card ? leftShowing(card.frame, window.width) : 0, y: showing(row) };
 }

@@ -1,14 +1,14 @@
 import fc from 'fast-check';
-import { DAY_MINUTES, datesFrom } from '#rules/time';
-import { blockAt, contentOf, foldAt, onGrid } from '../grid/gridLayout';
-import { BY_DAY, MOST_CARDS, placeRows } from './rowLayout';
+import { DAY_MINUTES, datesFrom, timeOf } from '#rules/time';
+import { CLEAR_OF_BOOK_BUTTON, blockAt, contentOf, foldAt, onGrid, windowOf } from '../grid/gridLayout';
+import { BY_DAY, MOST_CARDS, placeRows, rowOpening } from './rowLayout';
 
 const anyStarts = fc.array(fc.nat(DAY_MINUTES - 1), { maxLength: 2 * MOST_CARDS, size: 'max' });
 const anyWeek = fc.array(anyStarts, { minLength: 7, maxLength: 7 }).map((week) =>
   datesFrom('2027-06-13', 7).map((date, day) => ({
     date,
     closed: [],
-    spans: week[day].map((from, id) => ({ id, from })),
+    spans: week[day].map((from, id) => ({ id, from, start: { time: timeOf(from) } })),
   })),
 );
 const anySize = fc.record({ width: fc.integer({ min: 320, max: 767 }), height: fc.integer({ min: 200, max: 1000 }) });
@@ -36,6 +36,18 @@ test('every card and fold is large enough for a thumb, can be scrolled to, and i
     );
     expect(faulty).toEqual([]);
   });
+});
+
+test('the chosen day opens whole and clear of the floating buttons', () => {
+  fc.assert(
+    fc.property(anyWeek, anySize, fc.nat(6), (days, size, chosen) => {
+      const rows = placeRows(days, size);
+      const { top, height } = rows[chosen];
+      const y = Math.max(0, rowOpening({ day: days[chosen], at: '09:00' }, rows, windowOf(size)).y);
+      expect(top).toBeGreaterThanOrEqual(y);
+      expect(top + height - y).toBeLessThanOrEqual(size.height - CLEAR_OF_BOOK_BUTTON);
+    }),
+  );
 });
 
 test('all seven days fit on a common phone', () => {
