@@ -30,6 +30,27 @@ test('a notice that asks for approval is read for every admin once all that it a
   expect(await unread()).toEqual([]);
 });
 
+test('so is an ask to cancel once the request is rejected, and an ask to join once it is answered', async () => {
+  const site = await newSite();
+  await listenAs(site, site.admin);
+  const here = { project_id: site.project.id };
+  const unread = async () => (await inboxOf(site.admin)).filter((notice) => notice.unread).map(({ kind }) => kind);
+  const request = await site.member.rpc('ask_to_cancel', operationOn(await site.book()));
+  const code = await site.admin.rpc('renew_join_code', here);
+  const askers = await Promise.all(['Ada Brooks', 'Jo Marsh'].map((name) => newPerson(name)));
+  for (const asker of askers) await asker.rpc('ask_to_join', { code, company: 'Adler Tile' });
+  await runSchedule();
+  expect(await unread()).toEqual(['join_asked', 'join_asked', 'needs_approval', 'needs_approval']);
+
+  await site.admin.rpc('answer_join_requests', { ...here, user_ids: [askers[0].id], let_in: true });
+  await decide(site.admin, request, 'reject', { reason: 'No room' });
+  await runSchedule();
+  expect(await unread()).toEqual(['join_asked']);
+
+  await site.admin.rpc('answer_join_requests', { ...here, user_ids: [askers[1].id], let_in: false });
+  expect(await unread()).toEqual([]);
+});
+
 test('a bulk approval is one notice for each person, of the requests that concern them', async () => {
   const site = await newSite();
   const creator = await listenAs(site, site.member);

@@ -1,6 +1,5 @@
 -- A phone withdraws its push token with a key of its own, because its session may be gone before it has a signal.
 
--- Null for a token that has not been registered again since this column came.
 alter table private.push_tokens add column release_digest bytea;
 create index on private.push_tokens (release_digest);
 

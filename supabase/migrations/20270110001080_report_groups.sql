@@ -1,4 +1,4 @@
--- The same sums, in two steps: mode() made Postgres sort five rows for each request, on disk for a large project.
+-- A report's sums. They group in two steps, since mode() would sort five rows for each request, on disk for a large project.
 
 -- Years of a large project take seconds, so this may run for nearly as long as the app waits.
 create or replace function public.report_summary(p_project_id uuid, p_first date, p_last date)
