@@ -34,7 +34,7 @@ export function useHandOver(project) {
 
 const DELETE_TRIES = 3;
 
-/** A deletion carries on after its call is given up. The next call waits for it, and then finds no project. */
+/** A deletion may succeed though its answer is lost. The next call then finds no project. */
 async function deleteProject(id) {
   for (let tries = 0; tries < DELETE_TRIES; tries += 1) {
     try {

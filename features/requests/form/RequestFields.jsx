@@ -47,8 +47,7 @@ export function RequestFields({ form, original, units, likelyDates }) {
           <Field as={TextRow} {...row('volume_m3')} inputMode="decimal" unit={unitLabel('volume', units)} />
         </>
       )}
-      <Field as={CompanyField} row {...row('company')} />
-      <RecentText form={form} name="company" />
+      <Field as={CompanyField} row {...row('company')} otherwise={<RecentText form={form} name="company" />} />
       <EscortRow form={form} original={original} />
       <ListRow form={form} name="feature_id" original={original} none="None" />
       <Field

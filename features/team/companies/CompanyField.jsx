@@ -6,8 +6,11 @@ import { TextRow } from '@/components/form/TextRow';
 import { useCompanies } from './queries';
 import { suggestCompanies } from './suggestCompanies';
 
-/** A text field that offers the project's companies as it is typed into. `row` draws it as an edge-to-edge form row. */
-export function CompanyField({ row, ...field }) {
+/**
+ * A text field that offers the project's companies as it is typed into, and shows `otherwise` while it has none.
+ * `row` draws it as an edge-to-edge form row.
+ */
+export function CompanyField({ row, otherwise, ...field }) {
   // Never switched off again: a tap on a suggestion takes the focus first, and the suggestion must still be there.
   const [entered, setEntered] = useState(false);
   const companies = useCompanies(entered);
@@ -17,6 +20,7 @@ export function CompanyField({ row, ...field }) {
   return (
     <View>
       <Entry autoCapitalize="words" autoCorrect={false} onFocus={() => setEntered(true)} {...field} />
+      {suggestions.length === 0 && otherwise}
       {suggestions.length > 0 && (
         <View
           role="group"
