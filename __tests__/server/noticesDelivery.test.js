@@ -173,6 +173,7 @@ test('a phone with no session withdraws its own token, with what was queued for 
 
 test('a token goes to whoever signs in on its phone next, and a late release leaves it with them', async () => {
   const site = await newSite();
+  for (const person of [site.admin, site.member]) await setPreferences(person, site.project, { daily_digest: false });
   const shared = await newDevice(site.admin);
   await shared.set('busy');
   const request = await site.book();

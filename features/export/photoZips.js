@@ -1,8 +1,7 @@
 import { chunksOf } from '@/utils/batched';
 import { ZIP_TYPE } from '@/utils/fileNames';
 import { padded, photoFolder } from './photoPaths';
-import { writeStoredZip } from './storedZip';
-import { writeFile } from './writeFile';
+import { writeZip } from './zipFile';
 
 export const LARGEST_ZIP_MB = 50;
 const LARGEST_ZIP = LARGEST_ZIP_MB * 1_000_000;
@@ -19,21 +18,17 @@ export async function packPhotos(photos, { baseName, tablesSize, source, onFetch
   const files = [];
   const held = [];
   const counts = new Map();
-  // Every zip's photos are copied into this. Buffers that last a whole zip would be collected only several zips later.
-  let store;
-  let filled = 0;
-  const hasRoomFor = (more) => filled + more + (held.length + 1) * ENTRY_OVERHEAD <= LARGEST_ZIP;
+  const hasRoomFor = (more) =>
+    held.reduce((size, { bytes }) => size + bytes.length + ENTRY_OVERHEAD, more + ENTRY_OVERHEAD) <= LARGEST_ZIP;
 
   function takeHeld(zip) {
     for (const { photo, path } of held) Object.assign(photo, { zip, path });
-    filled = 0;
     return held.splice(0);
   }
 
   async function writeHeld() {
     const name = `${baseName} photos ${padded(files.length + 1, 2)}.zip`;
-    const fill = (write) => writeStoredZip(takeHeld(name), write);
-    files.push(await writeFile({ name, mimeType: ZIP_TYPE, checkCancelled }, fill));
+    files.push(await writeZip({ name, mimeType: ZIP_TYPE, entries: takeHeld(name) }, { checkCancelled }));
   }
 
   async function hold(photo, bytes) {
@@ -41,15 +36,11 @@ export async function packPhotos(photos, { baseName, tablesSize, source, onFetch
     const { number } = photo.request;
     counts.set(number, (counts.get(number) ?? 0) + 1);
     const path = `${photoFolder(photo.request)}/${number}-${padded(counts.get(number), 2)}.jpg`;
-    store ??= new Uint8Array(LARGEST_ZIP);
-    store.set(bytes, filled);
-    held.push({ photo, path, bytes: store.subarray(filled, filled + bytes.length), packed: true });
-    filled += bytes.length;
+    held.push({ photo, path, bytes, packed: true });
   }
 
-  const fetchers = Array.from({ length: FETCHED_AT_ONCE }, source.photoFetcher);
   for (const some of chunksOf(photos, FETCHED_AT_ONCE)) {
-    const fetched = await Promise.all(some.map((photo, index) => (photo.problem ? null : fetchers[index](photo))));
+    const fetched = await Promise.all(some.map((photo) => (photo.problem ? null : source.photoBytes(photo))));
     checkCancelled();
     for (const [index, photo] of some.entries()) {
       if (fetched[index]) await hold(photo, fetched[index]);

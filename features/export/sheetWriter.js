@@ -1,6 +1,6 @@
 import { csvOf } from '@/utils/csv';
-import { joinBytes } from './joinBytes';
 import { momentText } from './wording';
+import { joinBytes } from './zipFile';
 
 const csvCell = (value) => (value?.date ? momentText(value) : value);
 

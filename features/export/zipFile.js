@@ -1,9 +1,20 @@
+import { Refusal } from '#rules/failures';
 import { loadJsZip } from '@/utils/fileLibraries';
-import { joinBytes } from './joinBytes';
-import { writeFile } from './writeFile';
+import { createFile } from '@/utils/exportFiles';
+import { nextTurn } from './nextTurn';
 
 const WORK_MS = 30;
 const WRITE_BYTES = 1024 * 1024;
+
+export function joinBytes(pieces) {
+  const joined = new Uint8Array(pieces.reduce((size, piece) => size + piece.length, 0));
+  let at = 0;
+  for (const piece of pieces) {
+    joined.set(piece, at);
+    at += piece.length;
+  }
+  return joined;
+}
 
 /** Gives a function that resolves to the stream's next pieces: as many as make one write, or as come in one turn. */
 function readerOf(stream) {
@@ -36,9 +47,12 @@ function readerOf(stream) {
   };
 }
 
+const notStored = (error) => Promise.reject(new Refusal(507, 'not_stored', {}, error));
+
 /**
  * Streams `entries` into a zip on the device. Each is `{ path, bytes, packed? }`; one that is `packed` already,
  * as a photo is, goes in as it is.
+ * @returns {Promise<{ name: string, size: number, handOver: () => Promise<void> }>}
  */
 export async function writeZip({ name, mimeType, entries }, { checkCancelled, onProgress }) {
   const JSZip = await loadJsZip();
@@ -48,11 +62,20 @@ export async function writeZip({ name, mimeType, entries }, { checkCancelled, on
   }
   const read = readerOf(zip.generateInternalStream({ type: 'uint8array', compressionOptions: { level: 1 } }));
 
-  return writeFile({ name, mimeType, checkCancelled }, async (write) => {
+  const file = await createFile(name, mimeType).catch(notStored);
+  let size = 0;
+  try {
     for (let batch; !batch?.ended;) {
       batch = await read();
-      onProgress(batch.percent / 100);
-      await write(joinBytes(batch.pieces));
+      await file.write(joinBytes(batch.pieces)).catch(notStored);
+      size += batch.size;
+      onProgress?.(batch.percent / 100);
+      await nextTurn();
+      checkCancelled();
     }
-  });
+  } catch (error) {
+    await file.close().catch(() => {});
+    throw error;
+  }
+  return { name, size, handOver: await file.close().catch(notStored) };
 }
