@@ -23,7 +23,7 @@ export const settingsFor = (stack) => ({
 });
 
 /** Serves a web export on loopback, and gives its address. */
-export async function serveExport(folder, port) {
+async function serveExport(folder, port) {
   const options = { public: inRoot(folder), rewrites: [{ source: '**', destination: '/index.html' }], etag: true };
   const server = createServer((call, answer) => serveFiles(call, answer, options)).listen(port, '127.0.0.1');
   await once(server, 'listening');

@@ -3,6 +3,7 @@ import { create } from 'zustand';
 import { SESSION_KEY } from '@/constants/storageKeys';
 import { onChangeInOtherTab } from '@/utils/otherTabs';
 import { secureStorage } from '@/utils/secureStorage';
+import { pause } from '@/utils/pause';
 import { api } from '@/utils/supabase';
 
 const SIGN_OUT_WAIT_MS = 3000;
@@ -60,7 +61,7 @@ export async function verifyCode(email, token) {
 
 /** Signs out of this device alone, with or without a signal. */
 export async function signOut() {
-  const patience = new Promise((resolve) => setTimeout(resolve, SIGN_OUT_WAIT_MS));
+  const patience = pause(SIGN_OUT_WAIT_MS);
   await Promise.race([api.client.auth.signOut({ scope: 'local' }), patience]);
   await secureStorage.removeItem(SESSION_KEY);
   setUser(null);

@@ -2,7 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import { ask } from '../Prompts';
 
-export const askToDiscard = () =>
+const askToDiscard = () =>
   ask({
     title: 'Discard your changes?',
     text: 'What you entered here has not been saved.',

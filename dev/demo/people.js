@@ -1,4 +1,4 @@
-export const BUILDER = 'Harbor Builders';
+const BUILDER = 'Harbor Builders';
 
 /** The addresses to sign in with. No mail leaves a local stack: `npm start` prints each code. */
 export const TEST_LOGINS = {

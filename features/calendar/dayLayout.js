@@ -1,7 +1,7 @@
 import { resourcesOf } from '#rules/conflicts';
 import { DAY_MINUTES, minutesOf } from '#rules/time';
 
-export const NO_LANE = 'none';
+const NO_LANE = 'none';
 
 /** Shorter bookings are drawn this long, so that they can be read and tapped. */
 export const SHORTEST_DRAWN_MINUTES = 30;

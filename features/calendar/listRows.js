@@ -8,7 +8,7 @@ function isOn(request, now) {
 }
 
 /** Today's spans as `earlier`, `on`, `next` and `later`. Next is whatever starts within an hour of the first to come. */
-export function partsOfToday(spans, now) {
+function partsOfToday(spans, now) {
   const parts = { earlier: [], on: [], next: [], later: [] };
   for (const span of spans) {
     const { request } = span;

@@ -6,6 +6,7 @@ import { useSession } from '@/store/session';
 import { onReconnect } from '@/utils/connection';
 import { inTurn } from '@/utils/inTurn';
 import { secureStorage } from '@/utils/secureStorage';
+import { pause } from '@/utils/pause';
 import { api, apiWithoutSession } from '@/utils/supabase';
 
 const RELEASE_WAIT_MS = 3000;
@@ -91,6 +92,6 @@ export function releaseFormerHolders() {
 /** Takes the token from the person who is signing out, before they can close the app. It never throws, or waits long. */
 export async function releasePushToken() {
   holderId = null;
-  const patience = new Promise((resolve) => setTimeout(resolve, RELEASE_WAIT_MS));
+  const patience = pause(RELEASE_WAIT_MS);
   await Promise.race([tellServer(() => releaseAllBut(null)).catch(() => {}), patience]);
 }

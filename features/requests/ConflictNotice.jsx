@@ -9,7 +9,7 @@ import { nameOfRequest } from './requestWrites';
 const MOST_NAMED = 4;
 
 /** "Gate A is closed, and Crane 1 is already booked". */
-export function conflictHeadline(request, conflicts, site) {
+function conflictHeadline(request, conflicts, site) {
   function clause(causes, state) {
     const names = [...new Set(causes.flatMap((cause) => sharedResources(request, cause)))].map(site.nameOf);
     return names.length > 0 && `${listOf(names)} ${names.length > 1 ? 'are' : 'is'} ${state}`;

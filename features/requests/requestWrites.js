@@ -26,7 +26,7 @@ export function creation({ id, projectId, userId, fields }) {
 }
 
 /** What every write to an existing request starts from. */
-export function writeTo(request, kind, verb) {
+function writeTo(request, kind, verb) {
   const { unsent, ...base } = request;
   return {
     kind,

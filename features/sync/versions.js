@@ -3,7 +3,7 @@ import { REQUEST_FIELDS, changedFields, statusAfterEdit } from '#rules/request';
 import { edit } from '../requests/requestWrites.js';
 
 /** What these edits changed, together. A time brings its other end, or half of each side's could be kept. */
-export function fieldsOf(edits) {
+function fieldsOf(edits) {
   const mine = Object.assign({}, ...edits.map((item) => item.args.fields));
   const { starts_at, ends_at } = edits[0].base;
   return mine.starts_at || mine.ends_at ? { starts_at, ends_at, ...mine } : mine;

@@ -5,7 +5,7 @@ import { clustersOf, mostTracksOf } from '@/features/calendar/dayLayout';
 export const NAME_WIDTH = 156;
 export const HOUR_WIDTH = 150;
 export const ROW_PADDING = 8;
-export const SHORTEST_MINUTES = 45;
+const SHORTEST_MINUTES = 45;
 const LONE_TRACK_HEIGHT = 84;
 const TRACK_HEIGHT = 62;
 

@@ -1,7 +1,7 @@
 import { resourcesOf } from '#rules/conflicts';
 import { DAY_MINUTES, MINUTE, addDays, daysBetween, fromSite, isoOf, minutesBetween, msOf, timeOf } from '#rules/time';
 
-export const SNAP_MINUTES = 15;
+const SNAP_MINUTES = 15;
 const EDGE = 44;
 const FASTEST_POINTS_PER_MS = 0.7;
 

@@ -2,7 +2,7 @@ import { optionalText } from './text.js';
 
 export const PHOTO_BUCKET = 'photos';
 export const PHOTOS_PER_REQUEST = 10;
-export const LONGEST_EDGE = 2000;
+const LONGEST_EDGE = 2000;
 
 export const captionSchema = optionalText(200);
 

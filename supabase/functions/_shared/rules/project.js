@@ -26,7 +26,7 @@ import { UNIT_SYSTEMS } from './units.js';
 export const TRIAL_DAYS = 14;
 export const TRIAL_PROJECTS = 2;
 export const ROLES = ['member', 'admin'];
-export const EQUIPMENT_KINDS = ['crane', 'hoist', 'forklift', 'pump', 'other'];
+const EQUIPMENT_KINDS = ['crane', 'hoist', 'forklift', 'pump', 'other'];
 
 const workTime = z.string().refine(isTime, 'Choose a time.');
 

@@ -1,7 +1,7 @@
 import { resolveSpan } from './span.js';
 import { addDays, isDate, weekdayOf } from './time.js';
 
-export const MOST_IN_SERIES = 60;
+const MOST_IN_SERIES = 60;
 
 /**
  * @typedef {object} Repeat
