@@ -4,10 +4,9 @@ import { z } from 'zod';
 import { displayNameSchema } from '#rules/text';
 import { FailureBanner } from '@/components/Banner';
 import { Button } from '@/components/Button';
-import { Field } from '@/components/form/Field';
-import { TextField } from '@/components/form/TextField';
 import { useSubmit } from '@/components/form/useSubmit';
 import { useUser } from '@/store/UserScope';
+import { NameField } from './NameField';
 import { useProfile, useSaveProfile } from './queries';
 import { useSignOut } from './useSignOut';
 import { WelcomeFrame } from './WelcomeFrame';
@@ -24,17 +23,7 @@ function NameStep() {
       title="What is your name?"
       text={`You are new here as ${email}. The people on your sites see your name on your bookings.`}
     >
-      <Field
-        as={TextField}
-        form={form}
-        name="display_name"
-        label="Your name"
-        autoComplete="name"
-        autoCapitalize="words"
-        autoFocus
-        enterKeyHint="done"
-        onSubmitEditing={submit}
-      />
+      <NameField form={form} autoFocus enterKeyHint="done" onSubmitEditing={submit} />
       <FailureBanner error={failure} />
       <Button main look="brand" label="Continue" busy={busy} onPress={submit} />
       <Button look="plain" label="Use another e-mail" onPress={signOut} />

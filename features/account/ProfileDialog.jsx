@@ -9,6 +9,7 @@ import { TextField } from '@/components/form/TextField';
 import { closeUnlessTyped } from '@/components/form/useLeaveGuard';
 import { useSubmit } from '@/components/form/useSubmit';
 import { toast } from '@/components/Prompts';
+import { NameField } from './NameField';
 import { useSaveProfile } from './queries';
 
 const resolver = zodResolver(profileSchema);
@@ -33,14 +34,7 @@ export function ProfileDialog({ profile, onClose }) {
         </>
       }
     >
-      <Field
-        as={TextField}
-        form={form}
-        name="display_name"
-        label="Your name"
-        autoComplete="name"
-        autoCapitalize="words"
-      />
+      <NameField form={form} />
       <Field
         as={TextField}
         form={form}
