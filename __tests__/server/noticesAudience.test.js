@@ -308,7 +308,9 @@ test('a removed person’s notices end at once, and an archived project is silen
   const [admin, member] = [await listenAs(site, site.admin), await listenAs(site, site.member)];
   const devices = [admin.device, member.device];
   await Promise.all(devices.map((device) => device.set('down')));
-  const request = await site.approve(await site.book({ date: '2031-06-10', equipment_ids: [site.crane] }));
+  const request = await site.book({ date: '2031-06-10', equipment_ids: [site.crane] });
+  await runSchedule();
+  await site.approve(request);
   await site.book().then(runSchedule);
   expect(await member.rpc('count_unread_notices')).toBe(1);
 
@@ -325,7 +327,7 @@ test('a removed person’s notices end at once, and an archived project is silen
     await admin.rpc('set_archived', { project_id, archived: true });
   });
   await recover(admin.device).then(runSchedule);
-  expect(await admin.news()).toMatchObject({ kinds: ['needs_approval'], pushes: [] });
+  expect(await admin.news()).toMatchObject({ kinds: ['needs_approval', 'needs_approval'], pushes: [] });
   const due = await sql(
     `select from private.due_digests('2031-06-09T20:00Z') where project_id = $1
      union all select from private.due_reminders('2031-06-10T12:30Z') where project_id = $1`,
