@@ -1,5 +1,6 @@
 import { useImperativeHandle, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
+import { ON_THE_BOARD } from '#rules/actions';
 import { IconButton } from '@/components/Button';
 import { Chip } from '@/components/Chip';
 import { useRemembered } from '@/store/useRemembered';
@@ -52,7 +53,7 @@ export function Composer({ ref, request, onAddPhotos, onSent }) {
           <IconButton label="Stop replying" icon="close" onPress={() => setDraft({ ...draft, quote: undefined })} />
         </View>
       )}
-      {!draft.text && ['pending', 'approved'].includes(request.status) && (
+      {!draft.text && ON_THE_BOARD.includes(request.status) && (
         <View className="-mx-3">
           <ScrollView
             horizontal

@@ -1,12 +1,11 @@
-import { allowedActions } from '#rules/actions';
+import { ON_THE_BOARD, allowedActions } from '#rules/actions';
 import { closureHits } from '#rules/conflicts';
 import { msOf } from '#rules/time';
 import { hasArrived, isLate, isUnclosed } from '../marks';
 
 /** The closures that still stand in a request's way. */
 export function closuresOver(request, closures, now) {
-  const isAhead =
-    ['pending', 'approved'].includes(request.status) && !request.actual_start && msOf(request.ends_at) > now;
+  const isAhead = ON_THE_BOARD.includes(request.status) && !request.actual_start && msOf(request.ends_at) > now;
   return isAhead ? closures.filter((closure) => msOf(closure.ends_at) > now && closureHits(closure, request)) : [];
 }
 

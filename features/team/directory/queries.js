@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { ON_THE_BOARD } from '#rules/actions';
 import { LONGEST_HOURS } from '#rules/span';
 import { HOUR, isoOf, msOf } from '#rules/time';
 import { useProject, useProjectMutation } from '@/store/project';
@@ -25,7 +26,7 @@ function readComing(projectId, userId) {
         .select()
         .eq('project_id', projectId)
         .gt('starts_at', earliestStart)
-        .in('status', ['pending', 'approved'])
+        .in('status', ON_THE_BOARD)
         .or(`created_by.eq.${userId},assignee_id.eq.${userId},escort_id.eq.${userId}`),
     { sortBy: 'starts_at', key: 'number' },
   );

@@ -1,7 +1,7 @@
 // Who may do what to a request. Its twin is in the migration request_rules.
 
 const OPEN = ['pending', 'approved', 'rejected'];
-const ON_THE_BOARD = ['pending', 'approved'];
+export const ON_THE_BOARD = ['pending', 'approved'];
 
 const admin = (request, person) => person.role === 'admin';
 const creator = (request, person) => person.user_id === request.created_by;
