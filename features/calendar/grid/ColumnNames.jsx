@@ -2,7 +2,8 @@ import { Animated, View } from 'react-native';
 import { IconButton } from '@/components/Button';
 import { Text } from '@/components/Text';
 import { useLayout } from '@/components/useLayout';
-import { GUTTER, columnAt } from './gridLayout';
+import { GUTTER } from './frames';
+import { columnAt } from './gridLayout';
 
 /** The fixed header, which follows the columns sideways. A mouse cannot swipe, so it gets a button to turn them. */
 export function ColumnNames({ columns, scroll, overflows }) {

@@ -13,7 +13,7 @@ import { dotted, formatHours } from '@/utils/format';
 import { BlockFace, boxOf } from '../BlockFace';
 import { closedWords } from '../Closed';
 import { offHoursOf } from '../dayLayout';
-import { onGrid } from './gridLayout';
+import { onGrid } from './frames';
 
 // A rejected request is sent for approval again by a move, so it is checked as one that holds its slot.
 const conflictsAt = (request, { slot }, conflictsOf) =>

@@ -7,7 +7,7 @@ import { useNow } from '@/utils/useNow';
 import { FoldDialog } from './FoldDialog';
 import { DragReadout, Ghost } from './Ghost';
 import { GridColumn } from './GridColumn';
-import { GUTTER, blockAt, contentOf, foldAt, windowOf } from './gridLayout';
+import { GUTTER, blockAt, contentOf, foldAt, windowOf } from './frames';
 import { useDrag } from './useDrag';
 import { useDragSurface } from './useDragSurface';
 import { useGridScroll } from './useGridScroll';

@@ -10,7 +10,8 @@ import { formatTime } from '@/utils/format';
 import { Hatch, closedHours, closedWords } from '../Closed';
 import { RequestBlock } from '../RequestBlock';
 import { UNKNOWN_WORDS } from '../UnknownDays';
-import { onGrid, yOf } from './gridLayout';
+import { onGrid } from './frames';
+import { yOf } from './gridLayout';
 import { useIsDrawn } from './useIsDrawn';
 
 const LABEL_EVERY = yOf(180);

@@ -2,7 +2,8 @@ import { toSite } from '#rules/time';
 import { useProject } from '@/store/project';
 import { ColumnNames } from './ColumnNames';
 import { Grid } from './Grid';
-import { BY_HOUR, contentOf, windowOf } from './gridLayout';
+import { contentOf, windowOf } from './frames';
+import { BY_HOUR } from './gridLayout';
 import { Hours, NowLine } from './Hours';
 import { hourOpening } from './hourOpening';
 

@@ -1,6 +1,7 @@
 import { formatShortDate } from '@/utils/format';
 import { closedIdOf, lanesOf } from '../dayLayout';
-import { GUTTER, placeColumns } from './gridLayout';
+import { GUTTER } from './frames';
+import { placeColumns } from './gridLayout';
 
 const NARROWEST_LANE = 104;
 const NARROWEST_DAY = 114;

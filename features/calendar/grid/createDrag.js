@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { edgeSpeed, landingOf, mayEnter } from './dragging';
-import { blockAt } from './gridLayout';
+import { blockAt } from './frames';
 
 const STILL_WITHIN = 8;
 const LONGEST_FRAME_MS = 50;

@@ -1,35 +1,17 @@
 // Where everything on the hour grid goes, in points.
 import { DAY_MINUTES, timeOf } from '#rules/time';
 import { SHORTEST_DRAWN_MINUTES, clustersOf, mostTracksOf } from '../dayLayout';
+import { GAP } from './frames';
 
-export const GUTTER = 48;
 export const HOUR_HEIGHT = 100;
 export const READABLE_WIDTH = 56;
 const COMFORTABLE_WIDTH = 76;
 const FOLD_WIDTH = 50;
 const FOLD_MINUTES = 60;
 const SLOT_MINUTES = 30;
-export const GAP = 2;
-export const CLEAR_OF_BOOK_BUTTON = 88;
-/** So much of a block must be in view for it to count as shown. */
-const GLIMPSE = 40;
 
 export const yOf = (minutes) => (minutes / 60) * HOUR_HEIGHT;
 export const minutesAt = (y) => (y / HOUR_HEIGHT) * 60;
-
-/** The part of a grid of this size that scrolls sideways. */
-export const windowOf = (size) => ({ ...size, width: size.width - GUTTER });
-
-export function contentOf(columns) {
-  const { left, top, width, height } = columns.at(-1);
-  return { width: left + width, height: top + height + CLEAR_OF_BOOK_BUTTON };
-}
-
-/** A frame in a column, as measured from the corner of the whole grid. */
-export const onGrid = (column, frame) => ({ ...frame, left: column.left + frame.left, top: column.top + frame.top });
-
-/** How far to scroll sideways to show a frame. */
-export const leftShowing = ({ left, width }, room) => (left + width <= room ? 0 : left);
 
 const frameOf = ({ from, to }, left, right) => ({
   top: yOf(from) + GAP / 2,
@@ -110,31 +92,6 @@ export function placeColumns(columns, { room, narrowest, widest, squeeze }) {
 
 /** The column under a point, or the nearest one. */
 export const columnAt = (columns, x) => columns.find((column) => x < column.left + column.width) ?? columns.at(-1);
-
-function isUnder(column, { x, y }) {
-  const inside = (value, start, length) => value >= start && value <= start + length;
-  return ({ frame }) =>
-    inside(x - column.left, frame.left, frame.width) && inside(y - column.top, frame.top, frame.height);
-}
-
-export const blockAt = (column, point) => column.blocks.find(isUnder(column, point));
-export const foldAt = (column, point) => column.folds.find(isUnder(column, point));
-
-/** The booking nearest to a `view` of the grid, with its column, when that view shows none. */
-export function nearestToView(columns, view) {
-  const gap = (start, length, from, room) =>
-    Math.max(0, from + GLIMPSE - (start + length), start + GLIMPSE - (from + room));
-  let nearest;
-  for (const column of columns) {
-    for (const block of column.blocks.filter(({ span }) => span.request)) {
-      const { left, top, width, height } = onGrid(column, block.frame);
-      const distance = gap(left, width, view.x, view.width) + gap(top, height, view.y, view.height);
-      if (distance === 0) return undefined;
-      if (!nearest || distance < nearest.distance) nearest = { column, block, distance };
-    }
-  }
-  return nearest;
-}
 
 /** The start of the half hour at this height, as 'HH:mm'. */
 function slotAt(y) {

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { DAY_MINUTES } from '#rules/time';
-import { READABLE_WIDTH, blockAt, placeColumns, yOf } from './gridLayout';
+import { blockAt } from './frames';
+import { READABLE_WIDTH, placeColumns, yOf } from './gridLayout';
 
 const anySpans = fc
   .array(fc.tuple(fc.nat(DAY_MINUTES - 1), fc.integer({ min: 1, max: 300 })), { maxLength: 60, size: 'max' })

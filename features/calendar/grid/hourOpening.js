@@ -1,6 +1,7 @@
 import { minutesOf, toSite } from '#rules/time';
 import { offHoursOf } from '../dayLayout';
-import { HOUR_HEIGHT, leftShowing, minutesAt, nearestToView, yOf } from './gridLayout';
+import { leftShowing, nearestToView } from './frames';
+import { HOUR_HEIGHT, minutesAt, yOf } from './gridLayout';
 
 function topMinutesOf({ day, at }, project, shownMinutes) {
   if (at) return minutesOf(at) - 60;

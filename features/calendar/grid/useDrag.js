@@ -9,7 +9,7 @@ import { useAllowedActions } from '@/features/requests/useAllowedActions';
 import { useProject } from '@/store/project';
 import { useSteady } from '@/utils/useSteady';
 import { createDrag } from './createDrag';
-import { GUTTER } from './gridLayout';
+import { GUTTER } from './frames';
 
 const LONG_PRESS_MS = 350;
 const NATIVE = Platform.OS !== 'web';

@@ -1,6 +1,6 @@
 import { createRef, useLayoutEffect, useState } from 'react';
 import { Animated, Platform } from 'react-native';
-import { GUTTER } from './gridLayout';
+import { GUTTER } from './frames';
 
 const NATIVE = Platform.OS !== 'web';
 

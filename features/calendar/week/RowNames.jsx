@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { Text } from '@/components/Text';
 import { Touch } from '@/components/Touch';
 import { dateFormatter } from '@/utils/format';
-import { GUTTER } from '../grid/gridLayout';
+import { GUTTER } from '../grid/frames';
 
 const formatWeekday = dateFormatter({ weekday: 'short' });
 

@@ -1,6 +1,6 @@
 // A week as a whiteboard has it: a row for each day, with its bookings in the order of their times.
 import { formatShortDate } from '@/utils/format';
-import { CLEAR_OF_BOOK_BUTTON, GAP, leftShowing, nearestToView, onGrid, windowOf } from '../grid/gridLayout';
+import { CLEAR_OF_BOOK_BUTTON, GAP, leftShowing, nearestToView, onGrid, windowOf } from '../grid/frames';
 
 const CARD_WIDTH = 126;
 const FOLD_WIDTH = 64;

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { DAY_MINUTES, datesFrom, timeOf } from '#rules/time';
-import { CLEAR_OF_BOOK_BUTTON, blockAt, contentOf, foldAt, onGrid, windowOf } from '../grid/gridLayout';
+import { CLEAR_OF_BOOK_BUTTON, blockAt, contentOf, foldAt, onGrid, windowOf } from '../grid/frames';
 import { BY_DAY, MOST_CARDS, placeRows, rowOpening } from './rowLayout';
 
 const anyStarts = fc.array(fc.nat(DAY_MINUTES - 1), { maxLength: 2 * MOST_CARDS, size: 'max' });

@@ -5,7 +5,7 @@ import { timeOf } from '#rules/time';
 import { useTheme } from '@/components/theme';
 import { BlockFace, boxOf } from '@/features/calendar/BlockFace';
 import { DayView as RealDayView } from '@/features/calendar/DayView';
-import { GUTTER } from '@/features/calendar/grid/gridLayout';
+import { GUTTER } from '@/features/calendar/grid/frames';
 
 /** The same cards in the same frame, with the marks worked out by the same code. */
 function Peer({ Timeline, board, days: [day], size, onOpen }) {
