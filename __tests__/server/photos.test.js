@@ -120,6 +120,8 @@ test('a photo that is deleted in the middle of its upload leaves its place free 
     args: { width: 4, height: 3, bytes: FILE.length },
   };
   await expect(uploadPhoto(member, item, deleteMeanwhile)).rejects.toThrow();
+  // A retry is told to wait while any run is removing the first try's file.
+  await swept(`${site.project.id}/${request.id}/${id}.jpg`);
   expect(await outcomeOf(uploadPhoto(member, item, deleteMeanwhile))).toBe('photo_lost');
 
   await addPhoto(admin, request);
