@@ -1,7 +1,7 @@
 import { launchOptions } from '../../../dev/chromium.js';
 import { expect, test } from '../fixtures.js';
 import { press, shownText } from '../steps.js';
-import { storedPhotos } from './steps.js';
+import { finishedPhotos, storedPhotos } from './steps.js';
 
 const usual = launchOptions();
 test.use({ launchOptions: { ...usual, args: [...usual.args, '--use-fake-device-for-media-stream'] } });
@@ -17,5 +17,6 @@ test('the camera takes several photos in a row', async ({ site, open }) => {
   }
   await press(page, 'Done');
   await press(page, 'Add 2 photos');
-  await expect.poll(() => storedPhotos(site)).toHaveLength(2);
+  await expect.poll(() => finishedPhotos(site)).toHaveLength(2);
+  for (const { width, height, file } of await storedPhotos(site)) expect(file).toMatchObject({ width, height });
 });

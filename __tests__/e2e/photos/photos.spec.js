@@ -3,7 +3,7 @@ import { cameraFile, choosePhotos } from '../../../dev/testing/pictures.js';
 import { badges, entry, say } from '../comments/steps.js';
 import { expect, test } from '../fixtures.js';
 import { button, dialog, field, press, shownText } from '../steps.js';
-import { addOnePhoto, decodedWidth, storedPhotos, tiles } from './steps.js';
+import { addOnePhoto, decodedWidth, finishedPhotos, storedPhotos, tiles } from './steps.js';
 
 async function drag(page, locator, across, down) {
   const { x, y, width, height } = await locator.boundingBox();
@@ -61,7 +61,7 @@ test('several are added at once: upright, cropped, never enlarged, and no other 
   await press(page, 'Keep editing');
   await press(page, 'Add 2 photos');
 
-  await expect.poll(() => storedPhotos(site)).toHaveLength(2);
+  await expect.poll(() => finishedPhotos(site)).toHaveLength(2);
   const [turned, cropped] = await storedPhotos(site);
   expect(turned).toMatchObject({ caption: 'Laydown', file: { width: 600, height: 800, hasExif: false } });
   expect(cropped.file).toMatchObject({ width: expect.closeTo(400, -1), height: expect.closeTo(300, -1) });
@@ -95,7 +95,8 @@ test('the viewer swipes and zooms, and only an uploader or an admin deletes @des
   await press(viewer, 'Delete photo');
   await press(page, 'Delete');
   await expect(entry(page, 'Photo deleted')).toBeVisible();
-  await expect.poll(() => storedPhotos(site)).toMatchObject([{ caption: 'Gate' }]);
+  await expect.poll(() => finishedPhotos(site)).toHaveLength(1);
+  expect(await storedPhotos(site)).toMatchObject([{ caption: 'Gate', file: { width: 800 } }]);
 });
 
 test('the eleventh photo is left out by name, or kept under "Not sent" if it loses a race', async ({ site, open }) => {

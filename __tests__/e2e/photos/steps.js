@@ -16,12 +16,15 @@ export async function addOnePhoto(page, caption, shape) {
   await press(page, 'Add 1 photo');
 }
 
-/** The site's finished photos, each with what its stored `file` really is. */
-export async function storedPhotos({ admin }) {
-  const photos = await admin.run((db) => db.from('photos').select().not('stored_at', 'is', null).order('stored_at'));
+export const finishedPhotos = ({ admin }) =>
+  admin.run((db) => db.from('photos').select().not('stored_at', 'is', null).order('stored_at'));
+
+/** The finished photos, each with what its stored `file` really is. Not for polling: a file can go while it is read. */
+export async function storedPhotos(site) {
   return Promise.all(
-    photos.map(async (photo) => {
-      const { data } = await admin.client.storage.from('photos').download(photo.storage_key);
+    (await finishedPhotos(site)).map(async (photo) => {
+      const { data, error } = await site.admin.client.storage.from('photos').download(photo.storage_key);
+      if (error) throw error;
       return { ...photo, file: { bytes: data.size, ...describeJpeg(Buffer.from(await data.arrayBuffer())) } };
     }),
   );
