@@ -1,12 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import pg from 'pg';
 import { addDays } from '#rules/time';
-import { stackAddress } from '@/dev/stack/address';
 import { sql } from '@/dev/stack/database';
 import { approveClear, eventsOf, reread } from '@/dev/stack/moves';
 import { decide, edit, newSite } from '@/dev/stack/sites';
-import { waitFor } from '@/dev/stack/waitFor';
 import { outcomeOf, tally } from '@/dev/testing/refusals';
+import { endTransactions, openTransactions } from '@/dev/testing/transactions';
 
 let site;
 let otherAdmin;
@@ -93,21 +91,10 @@ describe('an approval races an edit that moves another request into its slot', (
     }
   });
 
-  async function transactionAs(person) {
-    const client = new pg.Client({ connectionString: stackAddress().databaseUrl });
-    await client.connect();
-    const query = async (text, values) => (await client.query(text, values)).rows;
-    await query('begin');
-    const [{ pid }] = await query(`select pg_backend_pid() as pid, set_config('request.jwt.claim.sub', $1, true)`, [
-      person.id,
-    ]);
-    return { query, pid, end: () => client.end() };
-  }
-
   /** The worst order: the approval starts when the move is written but not yet committed. It is never committed itself. */
   async function passesAtWorst({ withoutLock }) {
     const [waiting, moved] = await apart();
-    const [mover, approver] = await Promise.all([transactionAs(site.member), transactionAs(site.admin)]);
+    const [mover, approver] = await openTransactions(site.member, site.admin);
     try {
       if (withoutLock) {
         // Inside the transaction, so that no other connection ever sees the change.
@@ -126,14 +113,12 @@ describe('an approval races an edit that moves another request into its slot', (
         .catch((error) =>
           error.message === 'conflicts' ? approver.query('rollback to approving') : Promise.reject(error),
         );
-      const isHeldUp = async () =>
-        (await sql('select where $1 = any (pg_blocking_pids($2))', [mover.pid, approver.pid])).length;
-      await waitFor(isHeldUp, 'the approval to wait for the move');
+      await approver.untilHeldUpBy(mover);
       await mover.query('commit');
       await approving;
       return await passedUnconfirmed(waiting, moved, approver.query);
     } finally {
-      await Promise.all([mover.end(), approver.end()]);
+      await endTransactions();
     }
   }
 

@@ -9,8 +9,10 @@ import { join, newProject, newSite } from '@/dev/stack/sites';
 import { addPhoto, comment } from '@/dev/stack/talk';
 import { waitFor } from '@/dev/stack/waitFor';
 import { testReceipt } from '@/dev/stand-ins/gateways/testStore';
-import { beforeCommit } from '@/dev/testing/listening';
 import { outcomeOf, tally } from '@/dev/testing/refusals';
+import { beforeCommit, endTransactions, openTransactions } from '@/dev/testing/transactions';
+
+afterEach(endTransactions);
 
 const handOver = (owner, project, receiver) =>
   owner.rpc('hand_over_project', { project_id: project.id, user_id: receiver.id });
@@ -94,7 +96,7 @@ test('a deleted project is shut to everyone at once, and off its account, before
   await asker.rpc('ask_to_join', { code, company: 'Adler Tile' });
   await runSchedule();
 
-  await beforeCommit(`select pg_advisory_xact_lock(hashtext('clear_deleted_projects'))`, [], async () => {
+  await beforeCommit(`select pg_advisory_xact_lock_shared(hashtext('clear_deleted_projects'))`, [], async () => {
     await owner.rpc('delete_project', here);
     expect(await tablesHolding(site.project, '')).toContain('public.requests');
     for (const person of [owner, member]) {
@@ -114,6 +116,28 @@ test('a deleted project is shut to everyone at once, and off its account, before
   });
   await runSchedule();
   expect(await tablesHolding(site.project, '')).toEqual([]);
+});
+
+test('an account is deleted at the first try while a run is clearing its last project', async () => {
+  const site = await newSite();
+  const here = { project_id: site.project.id };
+  const request = await site.book();
+  await comment(site.admin, request, 'Last load');
+  const [{ event_id }] = await site.admin.run((db) => db.from('comments').select());
+  await site.admin.rpc('sync_read_marks', { ...here, marks: { [request.id]: event_id } });
+  await runSchedule();
+  const [clearing, leaving] = await openTransactions(undefined, site.admin);
+
+  // A run that is part of the way through: it has the owner's follows, and their read marks are still to come.
+  await clearing.query(`select pg_advisory_xact_lock(hashtext('clear_deleted_projects'))`);
+  await site.admin.rpc('delete_project', here);
+  await clearing.query('delete from public.follows where request_id = $1', [request.id]);
+  const left = leaving.query('select public.delete_my_account()');
+  await leaving.untilHeldUpBy(clearing);
+  const cleared = clearing.query('delete from public.requests where id = $1', [request.id]);
+  await Promise.all([cleared.then(() => clearing.query('commit')), left.then(() => leaving.query('commit'))]);
+
+  expect(await sql('select from auth.users where id = $1', [site.admin.id])).toEqual([]);
 });
 
 describe('a deleted account', () => {

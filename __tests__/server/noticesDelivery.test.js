@@ -7,8 +7,9 @@ import { newApi, newPerson } from '@/dev/stack/people';
 import { deviceAt, newDevice, setPreferences } from '@/dev/stack/pushes';
 import { runSchedule } from '@/dev/stack/scheduledRun';
 import { decide, edit, newSite } from '@/dev/stack/sites';
-import { beforeCommit, endBackOff, inboxOf, listenAs, recover, whileNoRunComes } from '@/dev/testing/listening';
+import { endBackOff, inboxOf, listenAs, recover, whileNoRunComes } from '@/dev/testing/listening';
 import { outcomeOf } from '@/dev/testing/refusals';
+import { beforeCommit } from '@/dev/testing/transactions';
 import { sendPushes } from '@/supabase/functions/scheduled-run/notices';
 
 const OF_SITE = 'message_id in (select id from private.messages where project_id = $1)';

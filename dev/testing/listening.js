@@ -1,9 +1,8 @@
-import pg from 'pg';
-import { stackAddress } from '../stack/address.js';
 import { sql } from '../stack/database.js';
 import { newDevice, setPreferences } from '../stack/pushes.js';
 import { runSchedule } from '../stack/scheduledRun.js';
 import { operationOn } from '../stack/sites.js';
+import { beforeCommit } from './transactions.js';
 
 /** False mutes. */
 export const follow = (person, request, following) =>
@@ -50,20 +49,6 @@ export async function recover(device) {
   await device.set('up');
   await runSchedule();
   await endBackOff(device);
-}
-
-/** Runs `meanwhile` between a statement and its commit. */
-export async function beforeCommit(statement, values, meanwhile) {
-  const connection = new pg.Client(stackAddress().databaseUrl);
-  await connection.connect();
-  try {
-    await connection.query('begin');
-    await connection.query(statement, values);
-    await meanwhile();
-    await connection.query('commit');
-  } finally {
-    await connection.end();
-  }
 }
 
 /** Keeps every run, other tests' too, from making notices while these steps are taken. */
