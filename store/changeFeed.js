@@ -3,6 +3,7 @@ import { Unreachable } from '#rules/failures';
 import { MINUTE, overlaps } from '#rules/time';
 import { inTurn } from '../utils/inTurn.js';
 import { personKey, projectKey } from './queries.js';
+import { whenIdle } from './whenIdle.js';
 
 /** Whatever a watch or a change leaves unsaid counts as "any". */
 const touches = (change, watch) =>
@@ -32,21 +33,8 @@ export function createChangeFeed({ queryClient, api, userId }) {
 
   const refreshProjects = () => queryClient.invalidateQueries({ queryKey: personKey('projects') });
 
-  function whenIdle(query) {
-    return new Promise((resolve) => {
-      const stop = cache.subscribe((event) => {
-        if (event.query !== query || (event.type !== 'removed' && query.state.fetchStatus !== 'idle')) return;
-        stop();
-        resolve();
-      });
-    });
-  }
-
-  async function markStale(query) {
-    // A read in flight may have been answered before the change, and would clear the mark as it lands.
-    if (query.state.fetchStatus !== 'idle') await whenIdle(query);
-    query.invalidate();
-  }
+  // A read in flight may have been answered before the change, and would clear the mark as it lands.
+  const markStale = (query) => whenIdle(cache, query, () => query.invalidate());
 
   async function poll(projectId) {
     const cursor = queryClient.getQueryState(cursorKey(projectId));

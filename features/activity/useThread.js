@@ -1,9 +1,10 @@
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useMemo, useRef, useState } from 'react';
 import { isFollowing } from '#rules/comment';
 import { useReadMark } from '@/features/comments/useUnreadCounts';
 import { photosOf } from '@/features/photos/photoWrites';
 import { useOutboxItems } from '@/store/outbox/useOutbox';
+import { usePagedQuery } from '@/store/usePagedQuery';
 import { useUser } from '@/store/UserScope';
 import { threadPagesQuery, threadQuery } from './queries';
 import { firstUnreadOf, isThreadWrite, rowsOf } from './threadRows';
@@ -46,7 +47,7 @@ export function useThread(request) {
   const start = chosenStart ?? (firstUnread && firstUnread <= older ? { from: firstUnread } : null);
   const unreadPage = end.data?.unread_page;
   const startsThere = Boolean(unreadPage) && unreadPage.entries[0].id === start?.from;
-  const past = useInfiniteQuery({
+  const past = usePagedQuery({
     ...threadPagesQuery(request.project_id, request.id, show, start),
     placeholderData: startsThere ? { pages: [unreadPage], pageParams: [start] } : undefined,
   });
@@ -58,7 +59,7 @@ export function useThread(request) {
   );
 
   function loadEarlier() {
-    if (pages) past.fetchPreviousPage({ cancelRefetch: false });
+    if (pages) past.previous.load();
     else if (start) past.refetch();
     else reachBack(show);
   }
@@ -79,14 +80,13 @@ export function useThread(request) {
     refused: items.filter((item) => item.state === 'refused'),
     earlier: (pages ? pages[0].older : older) && {
       load: loadEarlier,
-      busy: past.isLoading || past.isFetchingPreviousPage,
+      busy: past.isLoading || past.previous.busy,
       failed: past.isError,
     },
     gap: resumesAt &&
       resumesAt <= older && {
         after: pages.at(-1).entries.at(-1).id,
-        load: () => past.fetchNextPage({ cancelRefetch: false }),
-        busy: past.isFetchingNextPage,
+        ...past.next,
         failed: past.isError,
       },
   };

@@ -1,6 +1,7 @@
 import { FlatList } from 'react-native';
 import { Loaded, Skeleton } from '@/components/Loaded';
 import { PAGE_COLUMN } from '@/components/shell/Page';
+import { readMoreOf } from '@/store/usePagedQuery';
 
 /** A list of cards that reads more of its `query` as it scrolls. Until that has data, it stands in place of `empty`. */
 export function DeskList({ query, empty, ...list }) {
@@ -10,9 +11,9 @@ export function DeskList({ query, empty, ...list }) {
       initialNumToRender={6}
       windowSize={7}
       onEndReachedThreshold={2}
-      onEndReached={() => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })}
+      onEndReached={readMoreOf(query)}
       ListEmptyComponent={<Loaded query={query}>{() => empty}</Loaded>}
-      ListFooterComponent={query.isFetchingNextPage ? <Skeleton rows={1} /> : null}
+      ListFooterComponent={query.next?.busy ? <Skeleton rows={1} /> : null}
       {...list}
     />
   );

@@ -1,11 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { DAY, MINUTE, isoOf } from '#rules/time';
 import { withQueued } from '@/features/requests/withQueued';
 import { useOutboxItems } from '@/store/outbox/useOutbox';
 import { useProject, useProjectMutation } from '@/store/project';
 import { projectQuery } from '@/store/queries';
+import { usePagedQuery } from '@/store/usePagedQuery';
 import { useUser } from '@/store/UserScope';
 import { api } from '@/utils/supabase';
 
@@ -52,7 +53,7 @@ export function useApprovalCounts() {
 /** A long list, a page at a time. A tab stays mounted behind the others, so it is kept current only while in front. */
 function usePages(key, options) {
   const { id } = useProject();
-  return useInfiniteQuery(listQuery(id, key, { enabled: useIsFocused(), staleTime: MINUTE, ...options }));
+  return usePagedQuery(listQuery(id, key, { enabled: useIsFocused(), staleTime: MINUTE, ...options }));
 }
 
 const joinQueue = ({ pages }) => ({ entries: pages.flatMap((page) => page.entries), clear: pages[0].clear });

@@ -14,6 +14,7 @@ import { Text } from '@/components/Text';
 import { sentenceFor } from '@/constants/refusals';
 import { useProjects } from '@/features/projects/queries';
 import { useProject } from '@/store/project';
+import { readMoreOf } from '@/store/usePagedQuery';
 import { formatDay } from '@/utils/format';
 import { projectPath } from '@/utils/navigation';
 import { inboxRows } from './inboxRows';
@@ -43,7 +44,7 @@ function Earlier({ query }) {
   return (
     <>
       <FailureBanner error={query.isFetchNextPageError && query.error} className="mb-2" />
-      <Button label="Show earlier" look="plain" busy={query.isFetchingNextPage} onPress={() => query.fetchNextPage()} />
+      <Button label="Show earlier" look="plain" busy={query.next.busy} onPress={query.next.load} />
     </>
   );
 }
@@ -108,7 +109,7 @@ function NoticeList({ query, onSettings }) {
         </>
       }
       ListFooterComponent={<Earlier query={query} />}
-      onEndReached={() => query.hasNextPage && !query.isFetching && !query.isError && query.fetchNextPage()}
+      onEndReached={readMoreOf(query)}
       refreshing={pulled}
       onRefresh={pull}
     />

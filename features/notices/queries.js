@@ -1,12 +1,13 @@
-import { useInfiniteQuery, useMutation, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { personKey, personQuery } from '@/store/queries';
+import { usePagedQuery } from '@/store/usePagedQuery';
 import { api } from '@/utils/supabase';
 
 const PAGE = 30;
 
 export function useNotices() {
-  return useInfiniteQuery(
+  return usePagedQuery(
     personQuery(['notices', 'list'], {
       queryFn: ({ pageParam }) => api.rpc('list_notices', { before: pageParam }),
       initialPageParam: null,

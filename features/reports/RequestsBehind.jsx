@@ -6,6 +6,7 @@ import { Dialog } from '@/components/Dialog';
 import { EmptyState } from '@/components/EmptyState';
 import { Loaded } from '@/components/Loaded';
 import { RequestListCard } from '@/features/requests/RequestListCard';
+import { readMoreOf } from '@/store/usePagedQuery';
 import { useRequestsBehind } from './queries';
 
 /** The requests behind a bar. It steps aside while one of them is open, and is there again on the way back. */
@@ -13,11 +14,10 @@ export function RequestsBehind({ bar, onClose }) {
   const query = useRequestsBehind(bar.filter);
   if (!useIsFocused()) return null;
 
-  const more = () => query.fetchNextPage({ cancelRefetch: false });
   const footer = (
     <>
       <FailureBanner error={query.error} className="mb-2" />
-      <Button label="Show more" look="soft" busy={query.isFetchingNextPage} onPress={more} />
+      <Button label="Show more" look="soft" busy={query.next.busy} onPress={query.next.load} />
     </>
   );
   return (
@@ -28,7 +28,7 @@ export function RequestsBehind({ bar, onClose }) {
             data={requests}
             contentContainerClassName="gap-2 px-4 pb-4 pt-1"
             renderItem={({ item }) => <RequestListCard request={item} withDay />}
-            onEndReached={query.hasNextPage && !query.error ? more : undefined}
+            onEndReached={readMoreOf(query)}
             ListEmptyComponent={<EmptyState icon="calendar-outline" title="No bookings count here" />}
             ListFooterComponent={query.hasNextPage ? footer : null}
           />

@@ -1,9 +1,10 @@
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { REPORT_PAGE } from '#rules/report';
 import { boundsOf, daysBetween, todayAt } from '#rules/time';
 import { useProject } from '@/store/project';
 import { projectQuery } from '@/store/queries';
+import { usePagedQuery } from '@/store/usePagedQuery';
 import { useRemembered } from '@/store/useRemembered';
 import { api } from '@/utils/supabase';
 import { PERIODS } from './periods';
@@ -38,7 +39,7 @@ export function useReport(view) {
 
 /** The requests behind a bar, a page at a time. Its `filter` may narrow the period. */
 export function useRequestsBehind(filter) {
-  return useInfiniteQuery({
+  return usePagedQuery({
     ...useReportQuery({ view: 'requests', ...usePeriod().range, ...filter }),
     initialPageParam: 0,
     getNextPageParam: (page, pages) => (page.length === REPORT_PAGE ? pages.length * REPORT_PAGE : undefined),

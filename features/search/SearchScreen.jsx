@@ -10,6 +10,7 @@ import { TaskScreen } from '@/components/shell/TaskScreen';
 import { Text } from '@/components/Text';
 import { RequestListCard } from '@/features/requests/RequestListCard';
 import { useProject } from '@/store/project';
+import { readMoreOf } from '@/store/usePagedQuery';
 import { countOf } from '@/utils/format';
 import { projectPath } from '@/utils/navigation';
 import { useKeys } from '@/utils/useKeys';
@@ -37,7 +38,6 @@ function Tally({ found: { data, partial, hasNextPage } }) {
 
 function Results({ query }) {
   const found = useRequestSearch(query);
-  const more = () => found.hasNextPage && !found.isFetching && found.fetchNextPage();
   return (
     <Loaded query={found}>
       {(requests) => (
@@ -45,7 +45,7 @@ function Results({ query }) {
           data={requests}
           renderItem={({ item }) => <RequestListCard request={item} withDay />}
           keyboardShouldPersistTaps="handled"
-          onEndReached={more}
+          onEndReached={readMoreOf(found)}
           contentContainerClassName={`${PAGE_COLUMN} gap-2 p-3`}
           ListHeaderComponent={<Tally found={found} />}
           ListEmptyComponent={
@@ -53,7 +53,7 @@ function Results({ query }) {
           }
           ListFooterComponent={
             found.hasNextPage ? (
-              <Button label="Show more" look="card" busy={found.isFetchingNextPage} onPress={more} />
+              <Button label="Show more" look="card" busy={found.next.busy} onPress={found.next.load} />
             ) : null
           }
         />

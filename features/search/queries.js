@@ -1,8 +1,9 @@
-import { keepPreviousData, useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
+import { keepPreviousData, useQueryClient } from '@tanstack/react-query';
 import { useQueuedWrites } from '@/features/requests/queries';
 import { withQueued } from '@/features/requests/withQueued';
 import { useProject } from '@/store/project';
 import { projectKey, projectQuery } from '@/store/queries';
+import { usePagedQuery } from '@/store/usePagedQuery';
 import { useIsOnline } from '@/utils/connection';
 import { api } from '@/utils/supabase';
 import { searchAmong } from './searchAmong';
@@ -18,7 +19,7 @@ export function useRequestSearch(query) {
   const queryClient = useQueryClient();
   const online = useIsOnline();
   const queued = useQueuedWrites();
-  const found = useInfiniteQuery(
+  const found = usePagedQuery(
     projectQuery(id, ['search', query], {
       watches: [{ topic: 'requests' }],
       fleeting: true,

@@ -4,8 +4,9 @@ import { EmptyState } from '@/components/EmptyState';
 import { PickerSheet } from '@/components/form/PickerSheet';
 import { Loaded } from '@/components/Loaded';
 import { Row } from '@/components/Row';
+import { readMoreOf } from '@/store/usePagedQuery';
 import { dotted } from '@/utils/format';
-import { readMoreOf, useMemberName, usePeopleSearch } from './people';
+import { useMemberName, usePeopleSearch } from './people';
 import { useRecentPeople } from './useRecentPeople';
 
 /** The one way to choose a person. `onChange` gets their id, or null for `none`, and then their membership. */

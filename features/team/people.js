@@ -1,8 +1,9 @@
-import { keepPreviousData, useInfiniteQuery, useQueries, useQuery, useQueryClient } from '@tanstack/react-query';
+import { keepPreviousData, useQueries, useQuery, useQueryClient } from '@tanstack/react-query';
 import { z } from 'zod';
 import { folded } from '#rules/text';
 import { useProject } from '@/store/project';
 import { projectKey, projectQuery } from '@/store/queries';
+import { usePagedQuery } from '@/store/usePagedQuery';
 import { batched, chunksOf } from '@/utils/batched';
 import { useIsOnline } from '@/utils/connection';
 import { api } from '@/utils/supabase';
@@ -129,7 +130,7 @@ export function usePeopleSearch(text, group = 'everyone') {
   const queryClient = useQueryClient();
   const online = useIsOnline();
   const query = text.trim();
-  const found = useInfiniteQuery({
+  const found = usePagedQuery({
     ...peopleQuery(id, group, query),
     placeholderData: keepPreviousData,
     select: joinPages,
@@ -143,6 +144,3 @@ export function usePeopleSearch(text, group = 'everyone') {
 }
 
 export const joinPages = (data) => data.pages.flat();
-
-/** A list's `onEndReached` for a query that comes in pages. */
-export const readMoreOf = (query) => () => query.hasNextPage && !query.isFetching && query.fetchNextPage();

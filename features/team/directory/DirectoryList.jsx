@@ -3,13 +3,12 @@ import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Loaded } from '@/components/Loaded';
 import { PAGE_COLUMN } from '@/components/shell/Page';
-import { readMoreOf } from '../people';
+import { readMoreOf } from '@/store/usePagedQuery';
 
 const NO_MATCH = <EmptyState icon="search" title="Nobody matches" text="Check the spelling, or try fewer letters." />;
 
 /** The cards of a query that comes in pages. `empty` is for when there are none and nothing is searched for. */
 export function DirectoryList({ query, search, empty, ...list }) {
-  const readMore = readMoreOf(query);
   return (
     <Loaded query={query}>
       {(rows) => (
@@ -19,12 +18,12 @@ export function DirectoryList({ query, search, empty, ...list }) {
           keyboardShouldPersistTaps="handled"
           initialNumToRender={12}
           windowSize={5}
-          onEndReached={readMore}
+          onEndReached={readMoreOf(query)}
           onEndReachedThreshold={0.5}
           ListEmptyComponent={search.trim() ? NO_MATCH : empty}
           ListFooterComponent={
             query.hasNextPage ? (
-              <Button label="Show more" look="plain" busy={query.isFetchingNextPage} onPress={readMore} />
+              <Button label="Show more" look="plain" busy={query.next.busy} onPress={query.next.load} />
             ) : null
           }
           {...list}

@@ -1,7 +1,8 @@
-import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { ADDRESSES_AT_ONCE } from '#rules/team';
 import { useProject, useProjectMutation } from '@/store/project';
 import { projectQuery } from '@/store/queries';
+import { usePagedQuery } from '@/store/usePagedQuery';
 import { api } from '@/utils/supabase';
 import { joinPages } from '../people';
 
@@ -25,7 +26,7 @@ export function useAlreadyHere(emails) {
 export function useInvitationSearch(text) {
   const { id } = useProject();
   const query = text.trim();
-  return useInfiniteQuery(
+  return usePagedQuery(
     projectQuery(id, ['invitations', query], {
       watches: [{ topic: 'invitations' }],
       fleeting: Boolean(query),
