@@ -156,7 +156,7 @@ test('with no signal the board says that it is old, and a day that is not on the
 
   await showView(page, 'List');
   await expect(block(page, 'Drywall')).toBeVisible();
-  await expect(shownText(page, 'Not on this device yet')).toBeVisible();
+  await expect(shownText(page, 'Not on this device yet')).toHaveCount(1);
   await showView(page, 'Week');
   await expect(page.getByRole('img', { name: 'Not on this device yet' })).toHaveCount(4);
 

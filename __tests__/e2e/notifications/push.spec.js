@@ -2,7 +2,7 @@ import { newDevice } from '../../../dev/stack/pushes.js';
 import { runSchedule } from '../../../dev/stack/scheduledRun.js';
 import { decide, edit, newProject } from '../../../dev/stack/sites.js';
 import { expect, test } from '../fixtures.js';
-import { field, press, shownText, signInByCode } from '../steps.js';
+import { block, field, press, shownText, signInByCode } from '../steps.js';
 import { heading, openPhone } from './phone.js';
 
 const at = (path) => (url) => url.pathname === path;
@@ -100,6 +100,7 @@ test('permission is asked after a first booking, and the token goes with whoever
   expect(await phone.permission()).toBe('askable');
   await press(page, 'Send for approval');
   await expect.poll(phone.permission).toBe('granted');
+  await expect(block(page, 'Studs')).toHaveAccessibleName(/Pending$/);
 
   await page.goto('/profile');
   await press(page, 'Sign out');
