@@ -13,6 +13,8 @@ export function useProjectCap() {
     useProjects().data?.filter((project) => project.owner_id === user.id && project.plan === 'trial') ?? [];
   // Until the first project is made, an ended trial can still start afresh.
   const ended = plan?.plan === 'expired' && plan.trial_restarted;
+  // Just after a purchase the list of projects can still say "trial".
+  const full = plan?.plan !== 'paid' && onTrial.length >= TRIAL_PROJECTS;
 
   async function promptUpgrade() {
     const why = ended
@@ -27,5 +29,5 @@ export function useProjectCap() {
     if (await ask(question)) router.push('/billing');
   }
 
-  return { reached: ended || onTrial.length >= TRIAL_PROJECTS, promptUpgrade };
+  return { reached: ended || full, promptUpgrade };
 }

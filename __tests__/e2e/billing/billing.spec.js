@@ -49,6 +49,8 @@ test('the cap leads to Billing, where a store that is down or a cancelled checko
   expect(await owner.rpc('my_plan')).toMatchObject({ plan: 'trial' });
 
   await press(page, 'Try again');
+  // The purchase counts before the list of projects has heard of it.
+  await page.route('**/rpc/list_projects', () => {});
   await press(page, 'Subscribe');
   await expect(paidPlan(page)).toBeVisible();
   await press(page, 'Back');
