@@ -42,6 +42,17 @@ export default function sync({ demo }) {
       act: withQueue([refused, waiting], 'You are offline'),
     },
     {
+      name: 'sync-discard',
+      person: admin,
+      path: demo.path('sync'),
+      offline: true,
+      async act(page) {
+        await withQueue([waiting], 'You are offline')(page);
+        await page.getByRole('button', { name: 'Discard' }).click();
+        await page.getByText('Discard this?').waitFor();
+      },
+    },
+    {
       name: 'offline',
       person: admin,
       path: demo.path('calendar'),

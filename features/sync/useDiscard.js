@@ -9,7 +9,11 @@ export function useDiscard() {
   return async (item) => {
     const { length } = dependentsOf(item, outbox.store.getState().items);
     const others = length ? `, with the ${countOf(length, 'change')} that came after it` : '';
-    const text = `“${item.summary}” is only on this device. It goes for good${others}.`;
+    // A try that is under way, or whose answer was lost, cannot be called back.
+    const text =
+      item.state === 'refused'
+        ? `“${item.summary}” is only on this device. It goes for good${others}.`
+        : `“${item.summary}” goes from this device for good${others}. If a try got through on a weak signal, the site keeps it.`;
     if (await ask({ title: 'Discard this?', text, confirm: 'Discard', danger: true })) await outbox.discard(item.id);
   };
 }

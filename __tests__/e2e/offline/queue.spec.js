@@ -87,6 +87,7 @@ test('a refused booking keeps its text and its edit under Not sent, and can be m
 
   await page.goto(site.path('sync'));
   await press(page.getByRole('group', { name: 'New booking: Pallets' }), 'Discard');
+  await expect(dialog(page)).toContainText('If a try got through on a weak signal, the site keeps it.');
   await press(dialog(page), 'Discard');
   await site.admin.rpc('remove_list_item', { project_id: site.project.id, list: 'gates', item_id: site.gateA });
   await regainSignal();
