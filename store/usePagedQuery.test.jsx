@@ -42,12 +42,25 @@ test.each([
   expect(calls).toEqual([]);
 });
 
-test('a new page leaves the earlier ones marked as out of date', async () => {
+test('a page comes though a refresh has cut its first read short', async () => {
+  const { result, client, calls, answer, start } = await openList();
+  await start(() => result.current.next.load());
+  await start(() => client.invalidateQueries());
+  await start(calls.shift());
+
+  await answer();
+  await answer();
+  await waitFor(() => expect(result.current).toMatchObject({ data: { pages: [5, 6] }, next: { busy: false } }));
+});
+
+test('new pages leave the earlier ones marked as out of date', async () => {
   const { result, client, answer, start } = await openList();
   await start(() => client.invalidateQueries({ refetchType: 'none' }));
   await start(() => result.current.next.load());
+  await start(() => result.current.previous.load());
   await answer();
-  await waitFor(() => expect(result.current.data.pages).toEqual([5, 6]));
+  await answer();
+  await waitFor(() => expect(result.current).toMatchObject({ data: { pages: [4, 5, 6] }, previous: { busy: false } }));
   expect(client.getQueryState(queryKey).isInvalidated).toBe(true);
 });
 

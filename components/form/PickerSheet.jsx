@@ -51,6 +51,7 @@ export function PickerSheet(props) {
     searchLabel,
     empty,
     onEndReached,
+    listFoot,
   } = props;
   const isChosen = (option) => (multiple ? value.includes(option.value) : option.value === value);
 
@@ -89,6 +90,7 @@ export function PickerSheet(props) {
         keyboardShouldPersistTaps="handled"
         initialNumToRender={14}
         onEndReached={onEndReached}
+        ListFooterComponent={listFoot}
         ListEmptyComponent={empty}
         renderItem={({ item }) => optionFor(item)}
       />

@@ -1,5 +1,6 @@
 import { FlatList } from 'react-native';
-import { Loaded, Skeleton } from '@/components/Loaded';
+import { Loaded } from '@/components/Loaded';
+import { MorePages } from '@/components/MorePages';
 import { PAGE_COLUMN } from '@/components/shell/Page';
 import { readMoreOf } from '@/store/usePagedQuery';
 
@@ -13,7 +14,7 @@ export function DeskList({ query, empty, ...list }) {
       onEndReachedThreshold={2}
       onEndReached={readMoreOf(query)}
       ListEmptyComponent={<Loaded query={query}>{() => empty}</Loaded>}
-      ListFooterComponent={query.next?.busy ? <Skeleton rows={1} /> : null}
+      ListFooterComponent={<MorePages query={query} />}
       {...list}
     />
   );

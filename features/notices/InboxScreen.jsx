@@ -3,10 +3,10 @@ import { router } from 'expo-router';
 import { useEffect, useMemo, useState } from 'react';
 import { FlatList } from 'react-native';
 import { linkOf } from '#rules/notices';
-import { FailureBanner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Loaded } from '@/components/Loaded';
+import { MorePages } from '@/components/MorePages';
 import { toast } from '@/components/Prompts';
 import { PAGE_COLUMN } from '@/components/shell/Page';
 import { HeaderIconButton, SectionScreen } from '@/components/shell/SectionScreen';
@@ -36,16 +36,6 @@ function MarkAllRead({ newest }) {
       onPress={() => mutate({ last: newest.id }, { onError: (error) => toast(sentenceFor(error)) })}
       className="mt-3"
     />
-  );
-}
-
-function Earlier({ query }) {
-  if (!query.hasNextPage) return null;
-  return (
-    <>
-      <FailureBanner error={query.isFetchNextPageError && query.error} className="mb-2" />
-      <Button label="Show earlier" look="plain" busy={query.next.busy} onPress={query.next.load} />
-    </>
   );
 }
 
@@ -108,7 +98,7 @@ function NoticeList({ query, onSettings }) {
           <MarkAllRead newest={query.data[0]} />
         </>
       }
-      ListFooterComponent={<Earlier query={query} />}
+      ListFooterComponent={<MorePages query={query} label="Show earlier" />}
       onEndReached={readMoreOf(query)}
       refreshing={pulled}
       onRefresh={pull}

@@ -1,10 +1,9 @@
 import { useIsFocused } from 'expo-router';
 import { FlatList } from 'react-native';
-import { FailureBanner } from '@/components/Banner';
-import { Button } from '@/components/Button';
 import { Dialog } from '@/components/Dialog';
 import { EmptyState } from '@/components/EmptyState';
 import { Loaded } from '@/components/Loaded';
+import { MorePages } from '@/components/MorePages';
 import { RequestListCard } from '@/features/requests/RequestListCard';
 import { readMoreOf } from '@/store/usePagedQuery';
 import { useRequestsBehind } from './queries';
@@ -14,12 +13,6 @@ export function RequestsBehind({ bar, onClose }) {
   const query = useRequestsBehind(bar.filter);
   if (!useIsFocused()) return null;
 
-  const footer = (
-    <>
-      <FailureBanner error={query.error} className="mb-2" />
-      <Button label="Show more" look="soft" busy={query.next.busy} onPress={query.next.load} />
-    </>
-  );
   return (
     <Dialog tall title={bar.name} onClose={onClose}>
       <Loaded query={query}>
@@ -30,7 +23,7 @@ export function RequestsBehind({ bar, onClose }) {
             renderItem={({ item }) => <RequestListCard request={item} withDay />}
             onEndReached={readMoreOf(query)}
             ListEmptyComponent={<EmptyState icon="calendar-outline" title="No bookings count here" />}
-            ListFooterComponent={query.hasNextPage ? footer : null}
+            ListFooterComponent={<MorePages query={query} look="soft" />}
           />
         )}
       </Loaded>

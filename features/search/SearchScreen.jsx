@@ -1,10 +1,10 @@
 import { useEffect, useRef, useState } from 'react';
 import { FlatList, View } from 'react-native';
 import { Banner } from '@/components/Banner';
-import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { SearchField } from '@/components/form/SearchField';
 import { Loaded } from '@/components/Loaded';
+import { MorePages } from '@/components/MorePages';
 import { PAGE_COLUMN, Page } from '@/components/shell/Page';
 import { TaskScreen } from '@/components/shell/TaskScreen';
 import { Text } from '@/components/Text';
@@ -51,11 +51,7 @@ function Results({ query }) {
           ListEmptyComponent={
             <EmptyState icon="search" title="No booking matches" text="Check the spelling, or try fewer words." />
           }
-          ListFooterComponent={
-            found.hasNextPage ? (
-              <Button label="Show more" look="card" busy={found.next.busy} onPress={found.next.load} />
-            ) : null
-          }
+          ListFooterComponent={<MorePages query={found} look="card" />}
         />
       )}
     </Loaded>

@@ -3,6 +3,7 @@ import { Avatar } from '@/components/Avatar';
 import { EmptyState } from '@/components/EmptyState';
 import { PickerSheet } from '@/components/form/PickerSheet';
 import { Loaded } from '@/components/Loaded';
+import { MorePages } from '@/components/MorePages';
 import { Row } from '@/components/Row';
 import { readMoreOf } from '@/store/usePagedQuery';
 import { dotted } from '@/utils/format';
@@ -38,6 +39,7 @@ export function PeoplePicker({ onChange, ...sheet }) {
       }))}
       onChange={pick}
       onEndReached={readMoreOf(found)}
+      listFoot={<MorePages query={found} />}
       empty={
         <Loaded query={found}>
           {() => (

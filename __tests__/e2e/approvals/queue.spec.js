@@ -1,3 +1,4 @@
+import { seedRequests } from '../../../dev/stack/bulk.js';
 import { eventsOf, reread } from '../../../dev/stack/moves.js';
 import { edit } from '../../../dev/stack/sites.js';
 import { loseSignal } from '../../../dev/testing/signal.js';
@@ -122,4 +123,27 @@ test('the queue marks a night pour, and names whoever booked with no company', a
   const page = await open(site.admin, site.path('approvals'));
   await expect(card(page, 'Night pour')).toContainText(/Sam Keller.*Outside work hours/);
   await expect(card(page, 'Pipe')).not.toContainText(/Sam Keller|Outside work hours/);
+});
+
+test('a long queue whose second page failed says that there is more, and goes on to its end', async ({
+  site,
+  open,
+}) => {
+  await seedRequests(site, 70, { pending: 70 });
+  const page = await open(site.admin, site.path('approvals'));
+  let isDown = true;
+  await page.route('**/rpc/approval_queue', (route) =>
+    isDown && route.request().postDataJSON().p_after ? route.abort() : route.continue(),
+  );
+  const scrollTo = (locator) =>
+    expect(async () => {
+      await cards(page).last().scrollIntoViewIfNeeded({ timeout: 1000 });
+      await expect(locator).toBeAttached({ timeout: 200 });
+    }).toPass({ intervals: [100], timeout: 60_000 });
+
+  await scrollTo(shownText(page, 'cannot be reached'));
+  await expect(button(page, 'Show more')).toBeAttached();
+  isDown = false;
+  await scrollTo(page.getByRole('group', { name: /^#70 / }));
+  await expect(button(page, 'Show more')).toBeHidden();
 });

@@ -1,7 +1,7 @@
 import { FlatList } from 'react-native';
-import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Loaded } from '@/components/Loaded';
+import { MorePages } from '@/components/MorePages';
 import { PAGE_COLUMN } from '@/components/shell/Page';
 import { readMoreOf } from '@/store/usePagedQuery';
 
@@ -21,11 +21,7 @@ export function DirectoryList({ query, search, empty, ...list }) {
           onEndReached={readMoreOf(query)}
           onEndReachedThreshold={0.5}
           ListEmptyComponent={search.trim() ? NO_MATCH : empty}
-          ListFooterComponent={
-            query.hasNextPage ? (
-              <Button label="Show more" look="plain" busy={query.next.busy} onPress={query.next.load} />
-            ) : null
-          }
+          ListFooterComponent={<MorePages query={query} />}
           {...list}
         />
       )}
