@@ -19,6 +19,12 @@ async function matchMigrations(stack) {
   if (afresh) await sql(`comment on schema private is '${wanted}'`);
 }
 
+/** Calls that meet a light stack as it restarts leave the private schema open, so the next command rebuilds it. */
+async function restart(stack) {
+  await sql(`comment on schema private is '${MARK}'`);
+  await stack.restart();
+}
+
 let started;
 
 /** The stack of the tests, benches and screenshots: on loopback, and apart from the one that `npm start` keeps. */
@@ -28,7 +34,7 @@ export function startTestStack() {
     const address = await stack.start({ keepRunning: Boolean(process.env.GATEBOARD_KEEP_STACK) });
     await matchMigrations(stack);
     await stack.startServices(address);
-    return { ...address, cli: stack.cli, restart: stack.restart };
+    return { ...address, cli: stack.cli, restart: () => restart(stack) };
   })();
   return started;
 }
