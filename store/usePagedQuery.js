@@ -43,5 +43,8 @@ export function usePagedQuery(options) {
   };
 }
 
+/** The `select` of a query whose pages are plain lists. */
+export const joinPages = ({ pages }) => pages.flat();
+
 /** A list's `onEndReached`. A page that failed waits for its `MorePages` button, or for the next refresh. */
 export const readMoreOf = (query) => () => query.hasNextPage && !query.isFetchNextPageError && query.next.load();

@@ -3,13 +3,13 @@ import { addDays } from '#rules/time';
 import { newPerson } from '@/dev/stack/people';
 import { bookSeries } from '@/dev/stack/planning';
 import { runSchedule } from '@/dev/stack/scheduledRun';
-import { decide, join, newSite, operationOn } from '@/dev/stack/sites';
+import { decide, newSite, operationOn } from '@/dev/stack/sites';
 import { comment } from '@/dev/stack/talk';
 import { inboxOf, listenAs } from '@/dev/testing/listening';
 
 test('a notice that asks for approval is read for every admin once all that it asks is decided', async () => {
   const site = await newSite();
-  const other = await join(site.admin, site.project, await newPerson('Owen Pratt'), { role: 'admin' });
+  const other = await site.addMember('Owen Pratt', { role: 'admin' });
   await listenAs(site, other);
   const unread = async () => (await inboxOf(other)).filter((notice) => notice.unread).map(({ count }) => count);
   const single = await site.book({ start: '06:00', end: '07:00' });

@@ -6,7 +6,7 @@ import { withQueued } from '@/features/requests/withQueued';
 import { useOutboxItems } from '@/store/outbox/useOutbox';
 import { useProject, useProjectMutation } from '@/store/project';
 import { projectQuery } from '@/store/queries';
-import { usePagedQuery } from '@/store/usePagedQuery';
+import { joinPages, usePagedQuery } from '@/store/usePagedQuery';
 import { useUser } from '@/store/UserScope';
 import { api } from '@/utils/supabase';
 
@@ -69,8 +69,6 @@ export function useQueue(urgent) {
     select: joinQueue,
   });
 }
-
-const joinPages = ({ pages }) => pages.flat();
 
 /** The requests that `narrow` leaves, the latest end first. */
 function useLatestFirst(key, narrow) {

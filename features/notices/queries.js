@@ -1,7 +1,7 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { personKey, personQuery } from '@/store/queries';
-import { usePagedQuery } from '@/store/usePagedQuery';
+import { joinPages, usePagedQuery } from '@/store/usePagedQuery';
 import { api } from '@/utils/supabase';
 
 const PAGE = 30;
@@ -12,14 +12,12 @@ export function useNotices() {
       queryFn: ({ pageParam }) => api.rpc('list_notices', { before: pageParam }),
       initialPageParam: null,
       getNextPageParam: (page) => (page.length === PAGE ? page.at(-1).id : undefined),
-      select: allPages,
+      select: joinPages,
       // Only the count is on the timer. The inbox reads the list again when that moves.
       refetchInterval: false,
     }),
   );
 }
-
-const allPages = ({ pages }) => pages.flat();
 
 /** Reads the person's projects again too, since a notice may be the first sign of a new one. */
 export function useRefreshInbox() {

@@ -4,7 +4,7 @@ import { REPORT_PAGE } from '#rules/report';
 import { boundsOf, daysBetween, todayAt } from '#rules/time';
 import { useProject } from '@/store/project';
 import { projectQuery } from '@/store/queries';
-import { usePagedQuery } from '@/store/usePagedQuery';
+import { joinPages, usePagedQuery } from '@/store/usePagedQuery';
 import { useRemembered } from '@/store/useRemembered';
 import { api } from '@/utils/supabase';
 import { PERIODS } from './periods';
@@ -43,6 +43,6 @@ export function useRequestsBehind(filter) {
     ...useReportQuery({ view: 'requests', ...usePeriod().range, ...filter }),
     initialPageParam: 0,
     getNextPageParam: (page, pages) => (page.length === REPORT_PAGE ? pages.length * REPORT_PAGE : undefined),
-    select: (data) => data.pages.flat(),
+    select: joinPages,
   });
 }

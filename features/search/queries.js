@@ -3,7 +3,7 @@ import { useQueuedWrites } from '@/features/requests/queries';
 import { withQueued } from '@/features/requests/withQueued';
 import { useProject } from '@/store/project';
 import { projectKey, projectQuery } from '@/store/queries';
-import { usePagedQuery } from '@/store/usePagedQuery';
+import { joinPages, usePagedQuery } from '@/store/usePagedQuery';
 import { useIsOnline } from '@/utils/connection';
 import { api } from '@/utils/supabase';
 import { searchAmong } from './searchAmong';
@@ -27,7 +27,7 @@ export function useRequestSearch(query) {
       initialPageParam: {},
       getNextPageParam: cursorAfter,
       placeholderData: keepPreviousData,
-      select: (data) => data.pages.flat(),
+      select: joinPages,
     }),
   );
   if (online || (found.data && !found.isPlaceholderData)) return found;

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { folded } from '#rules/text';
 import { useProject } from '@/store/project';
 import { projectKey, projectQuery } from '@/store/queries';
-import { usePagedQuery } from '@/store/usePagedQuery';
+import { joinPages, usePagedQuery } from '@/store/usePagedQuery';
 import { batched, chunksOf } from '@/utils/batched';
 import { useIsOnline } from '@/utils/connection';
 import { api } from '@/utils/supabase';
@@ -142,5 +142,3 @@ export function usePeopleSearch(text, group = 'everyone') {
   const held = heldPeople(queryClient, id).filter((person) => IN_GROUP[group](person) && matches(person, query));
   return held.length ? { ...found, data: held, hasNextPage: false } : found;
 }
-
-export const joinPages = (data) => data.pages.flat();

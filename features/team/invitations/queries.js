@@ -2,9 +2,8 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { ADDRESSES_AT_ONCE } from '#rules/team';
 import { useProject, useProjectMutation } from '@/store/project';
 import { projectQuery } from '@/store/queries';
-import { usePagedQuery } from '@/store/usePagedQuery';
+import { joinPages, usePagedQuery } from '@/store/usePagedQuery';
 import { api } from '@/utils/supabase';
-import { joinPages } from '../people';
 
 const SEARCH_PAGE = 100;
 
